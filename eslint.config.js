@@ -8,9 +8,12 @@ const FOUNDATION = [...PURE_DIRECTORIES, "services", "ui", "i18n"];
 
 /** The directories under src/ that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
-  ...Object.fromEntries(FEATURES.map((feature) => [feature, [...FOUNDATION, "store", "session", "records"]])),
+  ...Object.fromEntries(
+    FEATURES.map((feature) => [feature, [...FOUNDATION, "store", "session", "records", "notices"]]),
+  ),
   ...Object.fromEntries(PURE_DIRECTORIES.map((directory) => [directory, PURE_DIRECTORIES])),
   records: [...FOUNDATION, "store"],
+  notices: [...FOUNDATION, "store"],
   session: [...PURE_DIRECTORIES, "services", "store"],
   store: [...PURE_DIRECTORIES, "services", "i18n"],
   services: PURE_DIRECTORIES,
@@ -23,7 +26,7 @@ const boundaryZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: `./src/${directory}`,
     from: "./src",
-    except: [directory, ...allowed].map((name) => `./${name}`),
+    except: [...new Set([directory, ...allowed])].map((name) => `./${name}`),
   })),
   { target: ["./src", "./app", "./index.tsx"], from: ["./dev", "./e2e"] },
   { target: ["./app", "./src/shell"], from: "./src/device" },
@@ -32,7 +35,7 @@ const boundaryZones = [
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "screenshots/", "test-results/"] },
   expoConfig,
-  { settings: { "import/resolver": { typescript: true } } },
+  { settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@(dev)?/" } },
   {
     files: ["**/*.ts", "**/*.tsx"],
     extends: [typescriptEslint.configs.strictTypeChecked],
@@ -43,7 +46,14 @@ module.exports = defineConfig([
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
       "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true }, "newlines-between": "never" }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "never",
+        },
+      ],
     },
   },
   {

@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { modelName } from "expo-device";
 import { Linking } from "react-native";
+import type { Services } from "@/services/types";
+import { systemClock } from "@/time/clock";
 import { createAccelerometer } from "./accelerometer";
 import { createAdSlot } from "./adSlot";
 import { createFileSharer } from "./fileSharer";
@@ -11,8 +13,6 @@ import { createMicrophone } from "./microphone";
 import { createPdfPrinter } from "./pdfPrinter";
 import { createViewCapture } from "./viewCapture";
 import { createWakeLock } from "./wakeLock";
-import type { Services } from "@/services/types";
-import { systemClock } from "@/time/clock";
 
 function reportError(error: unknown): void {
   console.error(error);

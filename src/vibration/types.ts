@@ -23,6 +23,8 @@ export interface VibrationFrame {
 
 /** The value to display now. It may later be discarded as the jolt of a tap or a pick-up. */
 export interface LiveVibration {
+  /** The time since the previous value. */
+  durationSec: number;
   /** RMS over the last second in m/s². */
   rms: number;
   isHandheld: boolean;
@@ -32,7 +34,7 @@ export interface LiveVibration {
 }
 
 /** A frame that is known to be free of handling, and so enters statistics, exposure and incidents. */
-export interface VibrationReading extends Pick<VibrationFrame, "durationSec" | "energy" | "peak"> {
+export interface VibrationReading extends Pick<VibrationFrame, "durationSec" | "peak"> {
   /** RMS in m/s² over the second that ends with this frame, less the self-noise. */
   rms: number;
 }

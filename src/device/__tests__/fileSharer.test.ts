@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { createFileSharer } from "../fileSharer";
 import { systemClock } from "@/time/clock";
+import { createFileSharer } from "../fileSharer";
 
 // jest-expo replaces the native side of expo-file-system with the library's own in-memory implementation.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

@@ -6,8 +6,8 @@ import {
   setIsAudioActiveAsync,
 } from "expo-audio";
 import { Platform } from "react-native";
-import { createMicrophone } from "../microphone";
 import type { PcmBuffer } from "@/acoustics/types";
+import { createMicrophone } from "../microphone";
 
 type BufferListener = (buffer: AudioStreamBuffer) => void;
 

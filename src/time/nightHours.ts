@@ -1,0 +1,27 @@
+import { getEpochMs, getMinuteOfDay, MINUTES_PER_HOUR, MS_PER_SECOND, SECONDS_PER_MINUTE } from "./timestamp";
+import type { Timestamp } from "./timestamp";
+
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+
+/** Minutes after local midnight. The night includes its start and excludes its end. */
+export interface NightHours {
+  startMinute: number;
+  endMinute: number;
+}
+
+function getMinutesUntil(fromMinute: number, toMinute: number): number {
+  return (toMinute - fromMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+export function isNightMinute(minuteOfDay: number, { startMinute, endMinute }: NightHours): boolean {
+  return getMinutesUntil(startMinute, minuteOfDay) < getMinutesUntil(startMinute, endMinute);
+}
+
+/** Returns whether any part of a measurement lies in the night hours. */
+export function isAtNight(period: { startedAt: Timestamp; createdAt: Timestamp }, night: NightHours): boolean {
+  const startMinute = getMinuteOfDay(period.startedAt);
+  if (isNightMinute(startMinute, night) || isNightMinute(getMinuteOfDay(period.createdAt), night)) return true;
+  const lengthMs = getEpochMs(period.createdAt) - getEpochMs(period.startedAt);
+  return lengthMs >= getMinutesUntil(startMinute, night.startMinute) * SECONDS_PER_MINUTE * MS_PER_SECOND;
+}

@@ -1,0 +1,67 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import type { Clock } from "./clock";
+
+export const MS_PER_SECOND = 1000;
+export const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_HOUR = 3600;
+export const MINUTES_PER_HOUR = 60;
+const MS_PER_MINUTE = 60_000;
+
+/** ISO 8601 local time with its UTC offset, such as `2027-01-10T23:41:05.120+01:00`. */
+export type Timestamp = string;
+
+/** A local calendar day, `YYYY-MM-DD`. */
+export type DateKey = string;
+
+const LOCAL_TIME_LENGTH = "YYYY-MM-DDTHH:MM:SS.sss".length;
+
+export function createTimestamp(clock: Clock, epochMs = clock.getEpochMs()): Timestamp {
+  const offsetMinutes = clock.getUtcOffsetMinutes(epochMs);
+  const localTime = new Date(epochMs + offsetMinutes * MS_PER_MINUTE).toISOString().slice(0, LOCAL_TIME_LENGTH);
+  const offset = new Date(Math.abs(offsetMinutes) * MS_PER_MINUTE).toISOString().slice(11, 16);
+  return `${localTime}${offsetMinutes < 0 ? "-" : "+"}${offset}`;
+}
+
+export function getEpochMs(timestamp: Timestamp): number {
+  return Date.parse(timestamp);
+}
+
+export function getDateKey(timestamp: Timestamp): DateKey {
+  return timestamp.slice(0, 10);
+}
+
+export function getMinuteOfDay(timestamp: Timestamp): number {
+  return Number(timestamp.slice(11, 13)) * MINUTES_PER_HOUR + Number(timestamp.slice(14, 16));
+}
+
+/** Returns the offset as `+01:00`. */
+export function getUtcOffset(timestamp: Timestamp): string {
+  return timestamp.slice(LOCAL_TIME_LENGTH);
+}
+
+/** Returns a Date whose UTC fields are the local date and time of `value`, for formatting in the UTC zone. */
+export function getWallClockDate(value: Timestamp): Date {
+  return new Date(value.includes("T") ? `${value.slice(0, LOCAL_TIME_LENGTH)}Z` : value);
+}
+
+/** Returns the seconds from local midnight to `timestamp`, by the wall clock. */
+export function getSecondOfDay(timestamp: Timestamp): number {
+  return (getWallClockDate(timestamp).getTime() - getWallClockDate(getDateKey(timestamp)).getTime()) / MS_PER_SECOND;
+}
+
+export function shiftDateKey(date: DateKey, dayCount: number): DateKey {
+  return lightFormat(addDays(parseISO(date), dayCount), "yyyy-MM-dd");
+}
+
+/** Returns the `dayCount` days that end with `lastDate`, oldest first. */
+export function listDateKeys(lastDate: DateKey, dayCount: number): DateKey[] {
+  return Array.from({ length: dayCount }, (_, index) => shiftDateKey(lastDate, index + 1 - dayCount));
+}
+
+/** Counts the days from `firstDate` to `lastDate`, both included. */
+export function countDays(firstDate: DateKey, lastDate: DateKey): number {
+  return differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate)) + 1;
+}
