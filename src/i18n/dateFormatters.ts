@@ -1,0 +1,39 @@
+import { getUtcOffset, getWallClockDate, MS_PER_SECOND, SECONDS_PER_MINUTE, type Timestamp } from "@/time/timestamp";
+import { replaceNarrowSpaces } from "./numberFormatters";
+
+/**
+ * Every formatter shows the local time that its argument carries, whatever the phone's time zone is now.
+ * `uses24HourClock` is the phone's setting; null leaves the choice to the locale.
+ */
+export function createDateFormatters(locale: string, uses24HourClock: boolean | null) {
+  const createFormatter = (options: Intl.DateTimeFormatOptions) => {
+    // Creating a formatter is slow on Android, so each is created once, when first used.
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (date: Date) => {
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+      return replaceNarrowSpaces(formatter.format(date));
+    };
+  };
+  const createLocalFormatter = (options: Intl.DateTimeFormatOptions) => {
+    const formatDate = createFormatter(options);
+    return (timestampOrDate: Timestamp) => formatDate(getWallClockDate(timestampOrDate));
+  };
+
+  const timeOptions: Intl.DateTimeFormatOptions = { hour: uses24HourClock ? "2-digit" : "numeric", minute: "2-digit" };
+  if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? "h23" : "h12";
+  const formatClockTime = createFormatter(timeOptions);
+  const formatTime = (timestamp: Timestamp) => formatClockTime(getWallClockDate(timestamp));
+
+  return {
+    formatTime,
+    formatTimeWithSeconds: createLocalFormatter({ ...timeOptions, second: "2-digit" }),
+    formatMinuteOfDay: (minute: number) => formatClockTime(new Date(minute * SECONDS_PER_MINUTE * MS_PER_SECOND)),
+    /** Gives one time if both fall in the same minute. */
+    formatTimeRange: (start: Timestamp, end: Timestamp) => [...new Set([start, end].map(formatTime))].join("–"),
+    formatWeekday: createLocalFormatter({ weekday: "short" }),
+    formatDayAndMonth: createLocalFormatter({ day: "numeric", month: "short" }),
+    formatDay: createLocalFormatter({ weekday: "short", day: "numeric", month: "short" }),
+    formatDate: createLocalFormatter({ weekday: "short", day: "numeric", month: "short", year: "numeric" }),
+    formatUtcOffset: (timestamp: Timestamp) => `UTC${getUtcOffset(timestamp).replace("-", "−")}`,
+  };
+}
