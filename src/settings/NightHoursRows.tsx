@@ -1,0 +1,42 @@
+import { useLocalizer } from "@/i18n/LocaleProvider";
+import { useSetting } from "@/store/hooks";
+import { MINUTES_PER_DAY, type NightHours } from "@/time/nightHours";
+import { Divider } from "@/ui/Divider";
+import { FittedText } from "@/ui/FittedText";
+import { Stepper } from "@/ui/Stepper";
+import { SettingRow } from "./SettingRow";
+
+const STEP_MINUTES = 30;
+
+function BoundaryRow({ boundary, labelKey }: { boundary: keyof NightHours; labelKey: "nightStart" | "nightEnd" }) {
+  const { t, formatMinuteOfDay } = useLocalizer();
+  const [nightHours, setNightHours] = useSetting("nightHours");
+  const getStepped = (direction: -1 | 1): NightHours => ({
+    ...nightHours,
+    [boundary]: (nightHours[boundary] + direction * STEP_MINUTES + MINUTES_PER_DAY) % MINUTES_PER_DAY,
+  });
+  const canStep = (direction: -1 | 1) => getStepped(direction).startMinute !== getStepped(direction).endMinute;
+  return (
+    <SettingRow label={t(`settings.${labelKey}`)}>
+      <Stepper
+        decreaseLabel={t(`settings.${labelKey}Earlier`)}
+        increaseLabel={t(`settings.${labelKey}Later`)}
+        canDecrease={canStep(-1)}
+        canIncrease={canStep(1)}
+        onStep={(direction) => setNightHours(getStepped(direction))}
+      >
+        <FittedText variant="smallStatistic">{formatMinuteOfDay(nightHours[boundary])}</FittedText>
+      </Stepper>
+    </SettingRow>
+  );
+}
+
+export function NightHoursRows() {
+  return (
+    <>
+      <BoundaryRow boundary="startMinute" labelKey="nightStart" />
+      <Divider />
+      <BoundaryRow boundary="endMinute" labelKey="nightEnd" />
+    </>
+  );
+}
