@@ -1,0 +1,199 @@
+import { getDisplayLevel } from "@/acoustics/soundScale";
+import { LEARNING_SEC } from "@/incidents/Background";
+import { IncidentDetector } from "@/incidents/IncidentDetector";
+import { type Incident, type Trigger, WATCHED_WEIGHTINGS } from "@/incidents/OpenIncident";
+import type { Services, Unsubscribe } from "@/services/types";
+import type { LiveSession } from "@/session/LiveSession";
+import { Observable } from "@/session/Observable";
+import { createMeasurement } from "@/store/createMeasurement";
+import type { AppStore } from "@/store/createStore";
+import { checkpointRun, writeDraft } from "@/store/draftThunks";
+import type { Measurement } from "@/store/measurementSchema";
+import type { MonitorRunSummary } from "@/store/monitorRunSchema";
+import type { Mode } from "@/store/settingsSchema";
+import { createTimestamp, MS_PER_SECOND, type Timestamp } from "@/time/timestamp";
+import { READING_DELAY_SEC } from "@/vibration/VibrationMeter";
+import { GapTracker } from "./GapTracker";
+
+export const MAX_INCIDENT_COUNT = 1000;
+const TICK_MS = 1000;
+/** An incident in progress is written this often, so that a flat battery costs it at most a minute. */
+const TICKS_PER_CHECKPOINT = 60;
+
+export type MonitorStatus =
+  | { kind: "learning"; progress: number }
+  /** In dB(A), or in m/s² when only vibration is monitored. */
+  | { kind: "watching"; value: number; threshold: number }
+  | { kind: "noSignal" }
+  | { kind: "limitReached" };
+
+export interface MonitorState {
+  status: MonitorStatus;
+  summary: MonitorRunSummary;
+  /** Includes an incident in progress. */
+  incidentCount: number;
+  drafts: readonly Measurement[];
+  hasUnwrittenDrafts: boolean;
+}
+
+interface MonitorDependencies {
+  services: Services;
+  store: AppStore;
+  session: LiveSession;
+}
+
+/** One unattended run, from its construction until `stop`: it detects incidents and writes them as drafts. */
+export class MonitorRun {
+  /** Changes once a second, and when the run stops. */
+  readonly state: Observable<MonitorState>;
+  private readonly detector: IncidentDetector;
+  private readonly gapTracker: GapTracker;
+  private readonly startedAt: Timestamp;
+  /** The sensor that gaps and the display follow. */
+  private readonly mainTrigger: Extract<Trigger, "A" | "vibration">;
+  private subscriptions: Unsubscribe[] = [];
+  private openDraftId: string | null = null;
+  private finishedCount = 0;
+  private tickCount = 0;
+  private latestValue = 0;
+
+  constructor(
+    private readonly dependencies: MonitorDependencies,
+    mode: Mode,
+  ) {
+    const { services, store } = dependencies;
+    this.mainTrigger = mode === "vibration" ? "vibration" : "A";
+    this.startedAt = createTimestamp(services.clock);
+    this.gapTracker = new GapTracker(services.clock.getEpochMs());
+    this.detector = new IncidentDetector(store.getState().settings.monitorMarginDb, (incident) =>
+      this.finishIncident(incident),
+    );
+    this.state = new Observable(this.createState());
+    this.subscribeToSources(mode);
+  }
+
+  /** Ends an incident in progress and writes the run's summary. Further calls do nothing. */
+  stop(): void {
+    const { subscriptions } = this;
+    if (subscriptions.length === 0) return;
+    this.subscriptions = [];
+    for (const unsubscribe of subscriptions) unsubscribe();
+    this.detector.closeIncident();
+    this.writeCheckpoint();
+    this.state.setState(this.createState());
+  }
+
+  private subscribeToSources(mode: Mode): void {
+    const { session, services } = this.dependencies;
+    const { clock, lifecycle } = services;
+    const ticker = setInterval(() => this.handleTick(), TICK_MS);
+    this.subscriptions.push(
+      () => clearInterval(ticker),
+      lifecycle.subscribe((state) => {
+        if (state !== "background") return;
+        // The system may end the app at any time from here on.
+        this.detector.closeIncident();
+        this.writeCheckpoint();
+      }),
+    );
+    if (mode !== "vibration") {
+      this.subscriptions.push(
+        session.soundInput.subscribe({
+          weightings: WATCHED_WEIGHTINGS,
+          onFrame: (frame) => {
+            this.noteMainReading(getDisplayLevel(frame.levels.A.fast.levelDb));
+            this.detector.addSound(frame, clock.getEpochMs());
+          },
+        }),
+      );
+    }
+    if (mode !== "sound") {
+      this.subscriptions.push(
+        session.vibrationInput.subscribe({
+          onReading: (reading) => {
+            if (mode === "vibration") this.noteMainReading(reading.rms);
+            this.detector.addVibration(reading, clock.getEpochMs() - READING_DELAY_SEC * MS_PER_SECOND);
+          },
+        }),
+      );
+    }
+  }
+
+  private noteMainReading(value: number): void {
+    this.latestValue = value;
+    if (this.gapTracker.addReading(this.dependencies.services.clock.getEpochMs())) this.detector.closeIncident();
+  }
+
+  private handleTick(): void {
+    const next = this.createState();
+    const hasLostSignal = next.status.kind === "noSignal" && this.state.getState().status.kind !== "noSignal";
+    if (hasLostSignal) this.detector.closeIncident();
+    this.tickCount += 1;
+    if (this.tickCount % TICKS_PER_CHECKPOINT === 0) this.writeCheckpoint();
+    if (this.subscriptions.length > 0) this.state.setState(next);
+  }
+
+  private finishIncident(incident: Incident): void {
+    this.writeIncident(incident);
+    this.openDraftId = null;
+    this.finishedCount += 1;
+    if (this.finishedCount >= MAX_INCIDENT_COUNT) this.stop();
+    else this.writeCheckpoint();
+  }
+
+  private writeCheckpoint(): void {
+    const openIncident = this.detector.getOpenIncident();
+    if (openIncident) this.writeIncident(openIncident);
+    void this.dependencies.store.dispatch(checkpointRun(this.createSummary()));
+  }
+
+  private writeIncident({ startMs, endMs, freqWeighting, sound, vibration }: Incident): void {
+    const { services, store } = this.dependencies;
+    this.openDraftId ??= services.createId();
+    const draft = createMeasurement({
+      id: this.openDraftId,
+      source: "monitor",
+      startedAt: createTimestamp(services.clock, startMs),
+      createdAt: createTimestamp(services.clock, endMs),
+      freqWeighting,
+      timeWeighting: "fast",
+      calibrationOffset: store.getState().settings.calibrationOffset,
+      baselineDb: services.microphone.baselineDb,
+      sound,
+      vibration,
+    });
+    void store.dispatch(writeDraft(draft));
+  }
+
+  private createSummary(): MonitorRunSummary {
+    const { clock } = this.dependencies.services;
+    return {
+      schemaVersion: 1,
+      startedAt: this.startedAt,
+      endedAt: createTimestamp(clock),
+      sensor: this.mainTrigger === "A" ? "sound" : "vibration",
+      background: this.detector.getBackgrounds()[this.mainTrigger],
+      hasReachedLimit: this.finishedCount >= MAX_INCIDENT_COUNT,
+      ...this.gapTracker.getSummary(clock.getEpochMs()),
+    };
+  }
+
+  private getStatus(): MonitorStatus {
+    if (this.finishedCount >= MAX_INCIDENT_COUNT) return { kind: "limitReached" };
+    if (this.gapTracker.getOpenGap(this.dependencies.services.clock.getEpochMs())) return { kind: "noSignal" };
+    const threshold = this.detector.getThreshold(this.mainTrigger);
+    if (threshold !== null) return { kind: "watching", value: this.latestValue, threshold };
+    return { kind: "learning", progress: this.detector.getLearnedSec(this.mainTrigger) / LEARNING_SEC };
+  }
+
+  private createState(): MonitorState {
+    const { items, unwrittenIds } = this.dependencies.store.getState().drafts;
+    return {
+      status: this.getStatus(),
+      summary: this.createSummary(),
+      incidentCount: this.finishedCount + Number(this.detector.hasOpenIncident),
+      drafts: items,
+      hasUnwrittenDrafts: unwrittenIds.length > 0,
+    };
+  }
+}
