@@ -1,0 +1,16 @@
+import { Tabs } from "expo-router/js-tabs";
+import { ReviewOffer } from "@/monitor/ReviewOffer";
+import { TabBar, TABS } from "@/shell/TabBar";
+
+export default function TabsLayout() {
+  return (
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+      <ReviewOffer />
+    </>
+  );
+}

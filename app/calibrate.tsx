@@ -1,0 +1,1 @@
+export { CalibrationSheet as default } from "@/settings/CalibrationSheet";

@@ -1,0 +1,1 @@
+export { EditRecordSheet as default } from "@/history/EditRecordSheet";

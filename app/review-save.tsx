@@ -1,0 +1,1 @@
+export { ReviewSaveSheet as default } from "@/monitor/ReviewSaveSheet";
