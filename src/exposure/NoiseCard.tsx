@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { getNoiseDose } from "@/dose/doseDay";
 import { useLocalizer } from "@/i18n/LocaleProvider";
+import { joinParts } from "@/i18n/numberFormatters";
 import { useDoseState } from "@/session/hooks";
 import { getDoseDay } from "@/store/doseSlice";
 import { useSetting } from "@/store/hooks";
@@ -29,13 +30,15 @@ export function NoiseCard() {
   const otherDose = getNoiseDose(today, otherStandard);
   const percent = formatPercent(dose);
   const digitCount = percent.search(/\s?%/);
+  const rule = `${standard}: ${t(`exposure.${standard}`)}`;
+  const summary = joinParts(`${percent} ${t("exposure.ofDailyDose")}`, dose >= 1 && t("safeTime.limitReached"), rule);
 
   return (
     <Card>
       <Text variant="sectionLabel" role="heading">
         {t("exposure.noiseToday")}
       </Text>
-      <View accessible style={styles.main}>
+      <View accessible aria-label={summary} style={styles.main}>
         <ProgressRing fraction={dose} color={getDoseColor(dose)}>
           <LargeNumber
             text={percent}
@@ -45,7 +48,7 @@ export function NoiseCard() {
         </ProgressRing>
         <View style={layout.fill}>
           <Text variant="button">{t("exposure.ofDailyDose")}</Text>
-          <Text variant="caption">{`${standard}: ${t(`exposure.${standard}`)}`}</Text>
+          <Text variant="caption">{rule}</Text>
           {dose >= 1 && (
             <Text variant="control" tone="danger" style={styles.limit}>
               {t("safeTime.limitReached")}

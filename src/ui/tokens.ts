@@ -55,7 +55,7 @@ export const NIGHT_COLORS: Colors = {
   background: "#080706",
   text: "#B3A794",
   textSecondary: "#8F8474",
-  accent: "#9C6850",
+  accent: "#B47D61",
   surfaceVariant: "#201C18",
 };
 
