@@ -46,7 +46,7 @@ function renderHeading({ localizer, firstDate, lastDate }: DiaryContent, today: 
 <div class="field">${escapeHtml(t("diary.address"))}</div>`;
 }
 
-function renderClosing(content: DiaryContent): string {
+function renderMethod(content: DiaryContent): string {
   const { t } = content.localizer;
   const hasOverload = content.records.some((record) => record.overloaded);
   return `<section><h2>${escapeHtml(t("diary.methodTitle"))}</h2>
@@ -55,8 +55,7 @@ ${renderParagraph(describeCalibration(content))}
 ${hasOverload ? renderParagraph(t("diary.overloaded")) : ""}
 <p><b>${escapeHtml(t("common.disclaimer"))}</b></p>
 <h2>${escapeHtml(t("diary.contextTitle"))}</h2>
-${renderParagraph(t("diary.context"))}
-<div class="field signature">${escapeHtml(t("diary.signature"))}</div></section>`;
+${renderParagraph(t("diary.context"))}</section>`;
 }
 
 async function renderEntries({ localizer, records, nightHours }: DiaryContent, onProgress: DiaryOptions["onProgress"]) {
@@ -67,8 +66,17 @@ async function renderEntries({ localizer, records, nightHours }: DiaryContent, o
       return `<table>${header}${renderTableBody(localizer, rows, nightHours)}</table>`;
     });
   const batches = await mapBatches(records, renderTables, { batchSize: ROWS_PER_BATCH, onProgress });
-  const [firstTable = "", ...otherTables] = batches.flat();
-  return `<section><h2>${escapeHtml(localizer.t("diary.entries"))}</h2>${firstTable}</section>${otherTables.join("")}`;
+  const tables = batches.flat();
+
+  // The heading stays on the page of the first table, and the signature on that of the last.
+  const heading = `<h2>${escapeHtml(localizer.t("diary.entries"))}</h2>`;
+  const signature = `<div class="field signature">${escapeHtml(localizer.t("diary.signature"))}</div>`;
+  return tables
+    .map(
+      (table, index) =>
+        `<section>${index === 0 ? heading : ""}${table}${index === tables.length - 1 ? signature : ""}</section>`,
+    )
+    .join("");
 }
 
 /** Returns the diary as a self-contained HTML document for printing. */
@@ -88,7 +96,7 @@ export async function createDiaryHtml(options: DiaryOptions): Promise<string> {
 ${renderHeading(content, today)}
 ${renderSummary(content)}
 ${renderCharts(content)}
+${renderMethod(content)}
 ${await renderEntries(content, onProgress)}
-${renderClosing(content)}
 </body></html>`;
 }

@@ -17,11 +17,10 @@ const COLUMNS = [
   { labelKey: "record.start", widthPercent: 8.5 },
   { labelKey: "record.end", widthPercent: 8.5 },
   { labelKey: "record.duration", widthPercent: 10 },
-  { labelKey: "diary.description", widthPercent: 19 },
-  { labelKey: "diary.roomAndEffect", widthPercent: 12 },
-  { labelKey: "diary.average", widthPercent: 10, isNumeric: true },
-  { labelKey: "statistics.max", widthPercent: 10, isNumeric: true },
-  { labelKey: "statistics.background", widthPercent: 10.5, isNumeric: true },
+  { labelKey: "diary.description", subtitleKey: "diary.roomAndEffect", widthPercent: 28.5 },
+  { labelKey: "diary.average", widthPercent: 11, isNumeric: true },
+  { labelKey: "statistics.max", widthPercent: 11, isNumeric: true },
+  { labelKey: "statistics.background", widthPercent: 11, isNumeric: true },
 ] as const;
 
 const renderSmall = (text: string) => `<small>${escapeHtml(text)}</small>`;
@@ -51,14 +50,14 @@ function renderRow(localizer: Localizer, record: Measurement, nightHours: NightH
   const { t, formatDate, formatDayAndMonth, formatTime, formatDuration } = localizer;
   const { startedAt, createdAt } = record;
   const tags = describeTags(localizer, record);
+  const roomAndEffect = describeRoomAndEffect(localizer, record);
   const endsOnAnotherDay = getDateKey(startedAt) !== getDateKey(createdAt);
   const textCells = [
     escapeHtml(formatDate(startedAt)),
     escapeHtml(formatTime(startedAt)) + (isAtNight(record, nightHours) ? renderSmall(t("diary.atNight")) : ""),
     escapeHtml(formatTime(createdAt)) + (endsOnAnotherDay ? renderSmall(formatDayAndMonth(createdAt)) : ""),
     escapeHtml(formatDuration(record.durationSec)),
-    `<b>${escapeHtml(tags)}</b><div class="note">${escapeHtml(record.note)}</div>`,
-    escapeHtml(describeRoomAndEffect(localizer, record)),
+    `<b>${escapeHtml(tags)}</b><div class="note">${escapeHtml(record.note)}</div>${renderSmall(roomAndEffect)}`,
   ];
   const cells = [
     ...textCells.map((cell) => `<td>${cell}</td>`),
@@ -70,7 +69,8 @@ function renderRow(localizer: Localizer, record: Measurement, nightHours: NightH
 export function renderTableHeader({ t }: Localizer): string {
   const cells = COLUMNS.map((column) => {
     const attributes = `style="width:${column.widthPercent}%"${"isNumeric" in column ? ' class="number"' : ""}`;
-    return `<th ${attributes}>${escapeHtml(t(column.labelKey))}</th>`;
+    const subtitle = "subtitleKey" in column ? renderSmall(t(column.subtitleKey)) : "";
+    return `<th ${attributes}>${escapeHtml(t(column.labelKey))}${subtitle}</th>`;
   });
   return `<thead><tr>${cells.join("")}</tr></thead>`;
 }

@@ -15,13 +15,14 @@ p { margin: 0 0 4pt; }
 section, figure, table, tr { break-inside: avoid; }
 figure { margin: 0; }
 small, .muted { color: #555; }
-small { display: block; font-size: 7.5pt; font-weight: normal; }
+small { display: block; font-size: 7pt; font-weight: normal; }
 .period { margin-top: 2pt; font-size: 12pt; }
 .field { margin-top: 18pt; padding-bottom: 2pt; border-bottom: 0.5pt solid #111; color: #555; }
-.signature { width: 60%; margin-top: 32pt; }
+.signature { width: 60%; margin-top: 24pt; }
 .summary { display: flex; margin-top: 16pt; border: 0.75pt solid #111; border-radius: 6pt; }
 .summary div { flex: 1 1 auto; padding: 7pt 10pt; }
 .summary div + div { border-left: 0.5pt solid #bbb; }
+.summary small { font-size: 8pt; }
 .summary b { display: block; font-size: 14pt; white-space: nowrap; }
 .legend { margin-top: 2pt; color: #555; font-size: 8pt; }
 .legend svg { margin-right: 3pt; }
