@@ -1,3 +1,4 @@
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { useLocalizer } from "@/i18n/LocaleProvider";
@@ -45,8 +46,9 @@ export function ExportSheet() {
     total: formatNumber(periodRecords.length),
   });
 
+  const finishChoosing = () => setIsChoosing(false);
+  usePreventRemove(isChoosing, finishChoosing);
   if (isChoosing) {
-    const finishChoosing = () => setIsChoosing(false);
     return (
       <Sheet
         title={t("export.chooseReadings")}

@@ -27,9 +27,17 @@ export const HistoryRow = memo(function HistoryRow({ record, isFirst, isLast, on
   const styles = useStyles();
   const { t } = localizer;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   // The list recycles rows, and an open one must not stay open for another record.
-  useEffect(() => swipeableRef.current?.reset(), [record.id]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwiped.current = false;
+  }, [record.id]);
 
+  // The end of a swipe is not a tap.
+  const openRecord = () => {
+    if (!isSwiped.current) router.navigate({ pathname: "/record/[id]", params: { id: record.id } });
+  };
   const requestDelete = () => {
     swipeableRef.current?.close();
     onDelete(record);
@@ -51,6 +59,8 @@ export const HistoryRow = memo(function HistoryRow({ record, isFirst, isLast, on
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableWillClose={() => (isSwiped.current = false)}
         renderRightActions={renderDeleteButton}
         childrenContainerStyle={styles.content}
       >
@@ -63,7 +73,7 @@ export const HistoryRow = memo(function HistoryRow({ record, isFirst, isLast, on
           spokenDetail={t(`${record.mode === "vibration" ? "vibration" : "sound"}Band.${record.levelBand}`)}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
           onAccessibilityAction={requestDelete}
-          onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
+          onPress={openRecord}
         />
       </Swipeable>
     </GroupedRow>

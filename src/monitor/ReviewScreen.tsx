@@ -118,4 +118,7 @@ export function ReviewScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.xs }, select: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs },
+  select: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md },
+});
