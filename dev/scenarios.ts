@@ -10,8 +10,12 @@ type Scenario = (fakes: FakeServices, services: Services) => void;
 /** Enough to fill the graph. */
 const LEAD_IN_SEC = 74;
 
-/** Measures LEAD_IN_SEC at once when the first sensor starts. */
+let hasLeadIn = false;
+
+/** Measures LEAD_IN_SEC at once when the first sensor starts, however many scenarios ask for it. */
 function fillGraph(fakes: FakeServices): void {
+  if (hasLeadIn) return;
+  hasLeadIn = true;
   const timer = setInterval(() => {
     if (!fakes.microphone.isStreaming && !fakes.accelerometer.isRunning) return;
     clearInterval(timer);
@@ -71,9 +75,10 @@ const SCENARIOS: Record<string, Scenario> = {
   "no-accelerometer": ({ accelerometer }) => void (accelerometer.isPresent = false),
 
   // Stored data
-  records: (fakes) => storeSampleRecords(fakes, 24),
-  "sound-records": (fakes) => storeSampleRecords(fakes, 1),
-  "many-records": (fakes) => storeSampleRecords(fakes, 10_000),
+  records: (fakes) => storeSampleRecords(fakes, 30),
+  "one-record": (fakes) => storeSampleRecords(fakes, 1),
+  "500-records": (fakes) => storeSampleRecords(fakes, 500),
+  "10000-records": (fakes) => storeSampleRecords(fakes, 10_000),
   "unreadable-record": storeUnreadableRecord,
   drafts: storeDrafts,
   "partial-dose": (fakes) => storeDoseDays(fakes, 0.62),

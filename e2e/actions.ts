@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 type Role = Parameters<Page["getByRole"]>[0];
@@ -24,4 +25,19 @@ export async function swipeLeft(page: Page, row: Locator): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(box.x + box.width - 160, centerY, { steps: 12 });
   await page.mouse.up();
+}
+
+/** Presses a share button, which downloads in the browser, and returns the file. */
+export async function shareFile(page: Page, buttonName: string): Promise<{ fileName: string; bytes: Buffer }> {
+  const downloadEvent = page.waitForEvent("download");
+  await pressControl(page, buttonName);
+  const download = await downloadEvent;
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+export async function saveReading(page: Page, note: string): Promise<void> {
+  await pressControl(page, "Save");
+  await page.getByRole("textbox", { name: "Note" }).fill(note);
+  await pressControl(page, "Save");
+  await expect(page.getByRole("textbox", { name: "Note" })).toBeHidden();
 }

@@ -96,7 +96,7 @@ export const STATES: ScreenState[] = [
   { name: "history-populated", url: "/history?scenario=records" },
   {
     name: "history-filter-without-matches",
-    url: "/history?scenario=sound-records",
+    url: "/history?scenario=one-record",
     reachState: (page) => pressControl(page, "Vibration", "radio"),
   },
   { name: "history-row-swiped", url: "/history?scenario=records", reachState: swipeRow },
