@@ -4,18 +4,20 @@ import { getSelectedDrafts, putDraft, removeDraft, setDraftWritten, updateDrafts
 import type { Annotation, Measurement } from "./measurementSchema";
 import { getDraftKey, getRecordKey, readMeasurements, selectKeys } from "./measurementStorage";
 import { monitorRunSchema, type MonitorRunSummary } from "./monitorRunSchema";
-import { parseJson } from "./parseJson";
 import { saveRecord } from "./recordThunks";
 import type { AppThunk, StoreServices } from "./thunk";
 
 export const MONITOR_RUN_KEY = "monitorRun";
 
+/** Returns null if the summary is absent or unreadable; the drafts can be reviewed without it. */
 async function readRun({ storage, reportError }: StoreServices): Promise<MonitorRunSummary | null> {
-  const text = await storage.getItem(MONITOR_RUN_KEY);
-  if (text === null) return null;
-  const result = parseJson(monitorRunSchema, text);
-  if (!result.success) reportError(result.error);
-  return result.success ? result.data : null;
+  try {
+    const text = await storage.getItem(MONITOR_RUN_KEY);
+    return text === null ? null : monitorRunSchema.parse(JSON.parse(text));
+  } catch (error) {
+    reportError(error);
+    return null;
+  }
 }
 
 /** Restores the drafts of a run that was not reviewed. */
@@ -27,7 +29,10 @@ export const loadDrafts = (): AppThunk<Promise<void>> => async (dispatch, getSta
     const { measurements, unreadableCount } = await readMeasurements(services, selectKeys(allKeys, "drafts"));
     // The app can close between the write of a record and the removal of its draft.
     const isSaved = (draft: Measurement) => allKeys.includes(getRecordKey(draft));
-    for (const draft of measurements.filter(isSaved)) await services.storage.removeItem(getDraftKey(draft));
+    for (const draft of measurements.filter(isSaved)) {
+      // A failure must not hide the other drafts; the next launch repeats the removal.
+      await services.storage.removeItem(getDraftKey(draft)).catch(services.reportError);
+    }
 
     const items = sort(
       measurements.filter((draft) => !isSaved(draft)),

@@ -29,7 +29,8 @@ export function selectKeys(allKeys: readonly string[], collection: Collection): 
     .reverse();
 }
 
-async function readBatch({ storage, reportError }: StoreServices, keys: string[]): Promise<(Measurement | null)[]> {
+/** Returns null for an invalid value, and nothing for a key that has been removed. */
+async function readKeys({ storage, reportError }: StoreServices, keys: string[]): Promise<(Measurement | null)[]> {
   const values = new Map(await storage.multiGet(keys));
   return keys.flatMap((key) => {
     const text = values.get(key) ?? null;
@@ -42,7 +43,22 @@ async function readBatch({ storage, reportError }: StoreServices, keys: string[]
   });
 }
 
-/** Reads `keys` in order. An invalid value is counted and left in storage. */
+/**
+ * One value that the database cannot read rejects the whole `multiGet`, so a rejected batch is read again key by key.
+ * Rejects only if every key does, which means that storage itself is failing.
+ */
+async function readBatch(services: StoreServices, keys: string[]): Promise<(Measurement | null)[]> {
+  try {
+    return await readKeys(services, keys);
+  } catch (error) {
+    const results = await Promise.allSettled(keys.map((key) => readKeys(services, [key])));
+    if (results.every(({ status }) => status === "rejected")) throw error;
+    services.reportError(error);
+    return results.flatMap((result) => (result.status === "fulfilled" ? result.value : null));
+  }
+}
+
+/** Reads `keys` in order. A value that is invalid or cannot be read is counted and left in storage. */
 export async function readMeasurements(
   services: StoreServices,
   keys: readonly string[],
