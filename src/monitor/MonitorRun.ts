@@ -56,6 +56,7 @@ export class MonitorRun {
   private finishedCount = 0;
   private tickCount = 0;
   private latestValue = 0;
+  private latestReadingMs = 0;
 
   constructor(
     private readonly dependencies: MonitorDependencies,
@@ -85,11 +86,10 @@ export class MonitorRun {
 
   private subscribeToSources(mode: Mode): void {
     const { session, services } = this.dependencies;
-    const { clock, lifecycle } = services;
     const ticker = setInterval(() => this.handleTick(), TICK_MS);
     this.subscriptions.push(
       () => clearInterval(ticker),
-      lifecycle.subscribe((state) => {
+      services.lifecycle.subscribe((state) => {
         if (state !== "background") return;
         // The system may end the app at any time from here on.
         this.detector.closeIncident();
@@ -102,7 +102,7 @@ export class MonitorRun {
           weightings: WATCHED_WEIGHTINGS,
           onFrame: (frame) => {
             this.noteMainReading(getDisplayLevel(frame.levels.A.fast.levelDb));
-            this.detector.addSound(frame, clock.getEpochMs());
+            this.detector.addSound(frame, this.advanceReadingTime());
           },
         }),
       );
@@ -112,7 +112,7 @@ export class MonitorRun {
         session.vibrationInput.subscribe({
           onReading: (reading) => {
             if (mode === "vibration") this.noteMainReading(reading.rms);
-            this.detector.addVibration(reading, clock.getEpochMs() - READING_DELAY_SEC * MS_PER_SECOND);
+            this.detector.addVibration(reading, this.advanceReadingTime() - READING_DELAY_SEC * MS_PER_SECOND);
           },
         }),
       );
@@ -121,7 +121,19 @@ export class MonitorRun {
 
   private noteMainReading(value: number): void {
     this.latestValue = value;
-    if (this.gapTracker.addReading(this.dependencies.services.clock.getEpochMs())) this.detector.closeIncident();
+    const nowMs = this.dependencies.services.clock.getEpochMs();
+    if (!this.gapTracker.addReading(nowMs)) return;
+    this.detector.closeIncident();
+    this.latestReadingMs = nowMs;
+  }
+
+  /**
+   * Returns the time of the current reading. The detector needs readings in order, so after a clock correction too
+   * small to count as a gap, this time stands still until the clock has caught up.
+   */
+  private advanceReadingTime(): number {
+    this.latestReadingMs = Math.max(this.latestReadingMs, this.dependencies.services.clock.getEpochMs());
+    return this.latestReadingMs;
   }
 
   private handleTick(): void {
