@@ -41,23 +41,26 @@ export class WeightedChannel {
 
   /** `frame.length` must be a multiple of BLOCK_LENGTH. */
   measureFrame(frame: Float32Array): ChannelFrame {
-    if (!this.isSeeded) this.seedState(frame);
-    return this.processFrame(frame);
+    return this.isSeeded ? this.processFrame(frame) : this.processFirstFrame(frame);
   }
 
   /**
-   * Starting from rest would add a click to the peak and a ramp to the minimum. The filter is therefore run in on the
-   * frame's point reflection, which joins the frame without a step, and the detectors start at the frame's mean.
+   * Starting from rest would add a click to the peak and a ramp to the minimum. The first half of the frame therefore
+   * only settles the filter (50 ms is 6.5 time constants of its slowest pole). The second half gives the frame's
+   * levels, with the detectors starting at its mean.
    */
-  private seedState(frame: Float32Array): void {
-    const firstSample = frame[0] ?? 0;
-    this.processFrame(frame.map((_, index) => 2 * firstSample - (frame[frame.length - index] ?? firstSample)));
+  private processFirstFrame(frame: Float32Array): ChannelFrame {
+    const settlingLength = Math.floor(frame.length / 2 / BLOCK_LENGTH) * BLOCK_LENGTH;
+    const settledSamples = frame.subarray(settlingLength);
+    const { isClipped } = this.processFrame(frame.subarray(0, settlingLength));
     const { filterState } = this;
-    const { blockMean } = this.processFrame(frame);
+    const { blockMean } = this.processFrame(settledSamples);
     this.filterState = filterState;
     this.fast = blockMean;
     this.slow = blockMean;
     this.isSeeded = true;
+    const levels = this.processFrame(settledSamples);
+    return { ...levels, isClipped: isClipped || levels.isClipped };
   }
 
   /** The hot loop. State lives in locals, because a property access costs several arithmetic operations on Hermes. */

@@ -1,0 +1,5 @@
+/** Asserts that `actual` is a number within `tolerance` of `expected`. */
+export function expectWithin(actual: number | null | undefined, expected: number, tolerance: number): void {
+  expect(actual).toBeGreaterThanOrEqual(expected - tolerance);
+  expect(actual).toBeLessThanOrEqual(expected + tolerance);
+}
