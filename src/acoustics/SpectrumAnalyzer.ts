@@ -27,7 +27,9 @@ export class SpectrumAnalyzer {
    * Returns one level per band in dB(Z), or null between two spectra and until the window has filled.
    * `referenceDb` is the level of 0 dBFS.
    */
-  processFrame(samples: Float32Array, referenceDb: number): number[] | null {
+  processFrame(frame: Float32Array, referenceDb: number): number[] | null {
+    // At 192 kHz a frame is longer than the window.
+    const samples = frame.subarray(-WINDOW_LENGTH);
     this.recentSamples.set(this.recentSamples.subarray(samples.length));
     this.recentSamples.set(samples, WINDOW_LENGTH - samples.length);
     this.sampleCount += samples.length;

@@ -8,6 +8,7 @@ const MIN_SILENCE_LENGTH = 512;
 export function trimDigitalSilence(samples: Float32Array): Float32Array {
   let start = 0;
   while (samples[start] === 0) start += 1;
+  if (start === samples.length) return samples.subarray(start);
   if (start < MIN_SILENCE_LENGTH) start = 0;
 
   let end = samples.length;
