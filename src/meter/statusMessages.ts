@@ -66,25 +66,27 @@ export function describeActionValue({ localizer, dose, meter }: StatusContext): 
   });
 }
 
-function getVibrationMessage(context: StatusContext): StatusMessage | null {
+function getVibrationMessages(context: StatusContext): (StatusMessage | null)[] {
   const { t } = context.localizer;
   const { sound, vibration } = context.meter;
-  if (vibration.kind === "off" || vibration.kind === "paused") return null;
+  if (vibration.kind === "off" || vibration.kind === "paused") return [];
 
   // Without sound, the headline already says "Hold still" or that the sensor is unavailable.
   const hasOwnHeadline = sound.kind === "off" || sound.kind === "denied";
   const layFlat: StatusMessage = { icon: "phone", text: t("meter.layFlat") };
-  if (hasOwnHeadline) return vibration.kind === "unavailable" ? null : (getVibrationTimeMessage(context) ?? layFlat);
-  if (vibration.kind === "unavailable") return { icon: "warning", text: t("meter.sensorUnavailable") };
-  if (vibration.reading?.isUnsteady) return { icon: "hand", text: t("meter.holdStill") };
-  return vibration.reading ? getVibrationTimeMessage(context) : layFlat;
+  const timeMessage = getVibrationTimeMessage(context);
+  if (hasOwnHeadline) return vibration.kind === "unavailable" ? [] : [timeMessage ?? layFlat];
+  if (vibration.kind === "unavailable") return [{ icon: "warning", text: t("meter.sensorUnavailable") }];
+  // Strong vibration of a phone that lies flat counts toward the limit, so the hint must not replace the time.
+  if (vibration.reading?.isUnsteady) return [timeMessage, { icon: "hand", text: t("meter.holdStill") }];
+  return [vibration.reading ? timeMessage : layFlat];
 }
 
-/** Returns the main messages under the reading: at most one for each sensor. */
+/** Returns the main messages under the reading, those about sound first. */
 export function getStatusMessages(context: StatusContext): StatusMessage[] {
   const { sound } = context.meter;
   const soundMessage = sound.kind === "measuring" ? getSafeTimeMessage(context, sound.reading) : null;
-  return [soundMessage, getVibrationMessage(context)].filter((message) => message !== null);
+  return [soundMessage, ...getVibrationMessages(context)].filter((message) => message !== null);
 }
 
 /** Returns the reasons to doubt the reading or the safe time. */
