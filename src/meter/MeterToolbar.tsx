@@ -7,6 +7,7 @@ import { MODES } from "@/store/settingsSchema";
 import { IconButton } from "@/ui/IconButton";
 import { layout } from "@/ui/layout";
 import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Text } from "@/ui/Text";
 import { createThemedStyles } from "@/ui/theme";
 import { RADII } from "@/ui/tokens";
 import { useBandColors } from "./hooks";
@@ -36,7 +37,7 @@ export function MeterToolbar({ hasSpectrum, isSpectrumShown, onToggleSpectrum }:
         onPress={onToggleSpectrum}
       />
       <View style={layout.fill}>
-        {hasAccelerometer && (
+        {hasAccelerometer ? (
           <SegmentedControl
             label={t("mode.label")}
             options={MODES}
@@ -45,6 +46,10 @@ export function MeterToolbar({ hasSpectrum, isSpectrumShown, onToggleSpectrum }:
             onChange={setMode}
             band={band}
           />
+        ) : (
+          <Text variant="button" role="heading" color={band.text} style={layout.centeredText}>
+            {t("common.appName")}
+          </Text>
         )}
       </View>
       <View>

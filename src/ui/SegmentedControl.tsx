@@ -20,25 +20,22 @@ export interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
   const { label, options, value, getLabel, onChange, band } = props;
-  const { colors } = useTheme();
-  const palette = band
-    ? { track: band.pill, thumb: colors.surface, text: band.text, selectedText: colors.text }
-    : {
-        track: colors.surfaceVariant,
-        thumb: colors.inverse,
-        text: colors.textSecondary,
-        selectedText: colors.onInverse,
-      };
+  const { colors, scheme } = useTheme();
+  const trackColor = band?.pill ?? colors.surfaceVariant;
+  const textColor = band?.text ?? colors.textSecondary;
+  // On a band the thumb is always the lightest colour of the theme.
+  const [thumbColor, selectedTextColor] =
+    band && scheme === "light" ? [colors.surface, colors.text] : [colors.inverse, colors.onInverse];
 
   const selectedIndex = options.indexOf(value);
   const position = useDerivedValue(() => withTiming(selectedIndex, { duration: MOTION.controlMs }));
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${position.get() * 100}%` }] }));
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.track }]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: trackColor }]}>
       <View style={styles.thumbLane}>
         <Animated.View
-          style={[styles.thumb, { width: `${100 / options.length}%`, backgroundColor: palette.thumb }, thumbStyle]}
+          style={[styles.thumb, { width: `${100 / options.length}%`, backgroundColor: thumbColor }, thumbStyle]}
         />
       </View>
       {options.map((option) => (
@@ -49,7 +46,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
           onPress={() => onChange(option)}
           style={[layout.centered, styles.segment]}
         >
-          <FittedText variant="control" color={option === value ? palette.selectedText : palette.text}>
+          <FittedText variant="control" color={option === value ? selectedTextColor : textColor}>
             {getLabel(option)}
           </FittedText>
         </Touchable>

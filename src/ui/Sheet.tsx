@@ -91,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: { paddingHorizontal: SPACING.lg + SPACING.xs, paddingBottom: SPACING.md },
   handle: {

@@ -108,6 +108,12 @@ export const BAND_MARK_COLORS: Record<LevelBand, string> = {
   dangerous: "#CE3D31",
 };
 
+/** The sky of the illustrations, from top to bottom: morning and dusk. */
+export const SKY_COLORS: Record<ColorScheme, readonly [string, string, string]> = {
+  light: ["#DCEDD5", "#FCF1BF", "#FCD6A8"],
+  dark: ["#3B3448", "#8A5A4C", "#E8A15F"],
+};
+
 /** The opacity of a reading that is not being counted. */
 export const DIMMED_OPACITY = 0.62;
 export const DISABLED_OPACITY = 0.45;
