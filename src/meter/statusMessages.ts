@@ -21,16 +21,18 @@ export interface StatusContext {
   standard: StandardName;
 }
 
-function getSafeTimeMessage({ localizer, dose, standard }: StatusContext, { exposure }: LiveSound): StatusMessage {
+function getSafeTimeMessage({ localizer, dose, standard }: StatusContext, sound: LiveSound): StatusMessage | null {
+  const { exposure, isOverloaded } = sound;
   const { t, formatMinutes } = localizer;
   const safeTime = getSafeTime(standard, getNoiseDose(getDoseDay(dose, dose.today), standard), exposure.levelDba);
   switch (safeTime.kind) {
     case "limitReached":
       return { icon: "warning", text: t("safeTime.limitReached") };
+    // A clipped level is only a lower bound, so it cannot show that the true level is under a threshold.
     case "belowOshaThreshold":
-      return { icon: "info", text: t("safeTime.belowOshaThreshold") };
+      return isOverloaded ? null : { icon: "info", text: t("safeTime.belowOshaThreshold") };
     case "unlimited":
-      return { icon: "safe", text: t("safeTime.unlimited") };
+      return isOverloaded ? null : { icon: "safe", text: t("safeTime.unlimited") };
     case "limited": {
       const duration = formatMinutes(safeTime.remainingSec);
       return {

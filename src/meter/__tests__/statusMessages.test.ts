@@ -1,4 +1,5 @@
 import type { Mode } from "@/store/settingsSchema";
+import type { FakeServices } from "@dev/fakes/createFakeServices";
 import { createHandheldMotion, createSineMotion, type MotionSignal } from "@dev/fakes/motionSignals";
 import { createTone } from "@dev/fakes/soundSignals";
 import { storeDoseDay } from "@dev/samples/seed";
@@ -75,6 +76,16 @@ describe("safe time", () => {
     await runTimers(0.1);
 
     expect(getStatusTexts(running)).toEqual(["Safe for 15 min today"]);
+  });
+
+  it("does not call a clipped sound safe, even if it reads under the threshold", async () => {
+    // A-weighting takes 50.5 dB off at 20 Hz.
+    const prepare = ({ microphone }: FakeServices) => void (microphone.signal = createTone(114, 20));
+    const running = await startTestSession({ prepare });
+
+    running.services.fastForward(2);
+
+    expect(getStatusTexts(running)).toEqual(["Too loud for this microphone"]);
   });
 
   it("is an upper bound while the last 60 s hold a clipped sound", async () => {
