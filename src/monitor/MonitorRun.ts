@@ -5,14 +5,14 @@ import { type Incident, type Trigger, WATCHED_WEIGHTINGS } from "@/incidents/Ope
 import type { Services, Unsubscribe } from "@/services/types";
 import type { LiveSession } from "@/session/LiveSession";
 import { Observable } from "@/session/Observable";
-import { createMeasurement } from "@/store/createMeasurement";
 import type { AppStore } from "@/store/createStore";
-import { checkpointRun, writeDraft } from "@/store/draftThunks";
+import { checkpointRun } from "@/store/draftThunks";
 import type { Measurement } from "@/store/measurementSchema";
 import type { MonitorRunSummary } from "@/store/monitorRunSchema";
 import type { Mode } from "@/store/settingsSchema";
 import { createTimestamp, MS_PER_SECOND, type Timestamp } from "@/time/timestamp";
 import { READING_DELAY_SEC } from "@/vibration/VibrationMeter";
+import { DraftWriter } from "./DraftWriter";
 import { GapTracker } from "./GapTracker";
 
 export const MAX_INCIDENT_COUNT = 1000;
@@ -34,6 +34,8 @@ export interface MonitorState {
   incidentCount: number;
   drafts: readonly Measurement[];
   hasUnwrittenDrafts: boolean;
+  /** In Both: the phone is not lying flat, or its sensor has stopped. */
+  isVibrationMissing: boolean;
 }
 
 interface MonitorDependencies {
@@ -48,12 +50,13 @@ export class MonitorRun {
   readonly state: Observable<MonitorState>;
   private readonly detector: IncidentDetector;
   private readonly gapTracker: GapTracker;
+  /** Only in Both, where vibration can be missing while sound is measured. */
+  private readonly vibrationGapTracker: GapTracker | null;
+  private readonly draftWriter: DraftWriter;
   private readonly startedAt: Timestamp;
   /** The sensor that gaps and the display follow. */
   private readonly mainTrigger: Extract<Trigger, "A" | "vibration">;
   private subscriptions: Unsubscribe[] = [];
-  private openDraftId: string | null = null;
-  private finishedCount = 0;
   private tickCount = 0;
   private latestValue = 0;
   private latestReadingMs = 0;
@@ -66,6 +69,8 @@ export class MonitorRun {
     this.mainTrigger = mode === "vibration" ? "vibration" : "A";
     this.startedAt = createTimestamp(services.clock);
     this.gapTracker = new GapTracker(services.clock.getEpochMs());
+    this.vibrationGapTracker = mode === "both" ? new GapTracker(services.clock.getEpochMs()) : null;
+    this.draftWriter = new DraftWriter(services, store);
     this.detector = new IncidentDetector(store.getState().settings.monitorMarginDb, (incident) =>
       this.finishIncident(incident),
     );
@@ -82,6 +87,10 @@ export class MonitorRun {
     this.detector.closeIncident();
     this.writeCheckpoint();
     this.state.setState(this.createState());
+  }
+
+  private get hasReachedLimit(): boolean {
+    return this.draftWriter.finishedCount >= MAX_INCIDENT_COUNT;
   }
 
   private subscribeToSources(mode: Mode): void {
@@ -112,6 +121,7 @@ export class MonitorRun {
         session.vibrationInput.subscribe({
           onReading: (reading) => {
             if (mode === "vibration") this.noteMainReading(reading.rms);
+            this.vibrationGapTracker?.addReading(services.clock.getEpochMs());
             this.detector.addVibration(reading, this.advanceReadingTime() - READING_DELAY_SEC * MS_PER_SECOND);
           },
         }),
@@ -146,35 +156,15 @@ export class MonitorRun {
   }
 
   private finishIncident(incident: Incident): void {
-    this.writeIncident(incident);
-    this.openDraftId = null;
-    this.finishedCount += 1;
-    if (this.finishedCount >= MAX_INCIDENT_COUNT) this.stop();
+    this.draftWriter.writeFinishedIncident(incident);
+    if (this.hasReachedLimit) this.stop();
     else this.writeCheckpoint();
   }
 
   private writeCheckpoint(): void {
     const openIncident = this.detector.getOpenIncident();
-    if (openIncident) this.writeIncident(openIncident);
+    if (openIncident) this.draftWriter.writeOpenIncident(openIncident);
     void this.dependencies.store.dispatch(checkpointRun(this.createSummary()));
-  }
-
-  private writeIncident({ startMs, endMs, freqWeighting, sound, vibration }: Incident): void {
-    const { services, store } = this.dependencies;
-    this.openDraftId ??= services.createId();
-    const draft = createMeasurement({
-      id: this.openDraftId,
-      source: "monitor",
-      startedAt: createTimestamp(services.clock, startMs),
-      createdAt: createTimestamp(services.clock, endMs),
-      freqWeighting,
-      timeWeighting: "fast",
-      calibrationOffset: store.getState().settings.calibrationOffset,
-      baselineDb: services.microphone.baselineDb,
-      sound,
-      vibration,
-    });
-    void store.dispatch(writeDraft(draft));
   }
 
   private createSummary(): MonitorRunSummary {
@@ -185,13 +175,13 @@ export class MonitorRun {
       endedAt: createTimestamp(clock),
       sensor: this.mainTrigger === "A" ? "sound" : "vibration",
       background: this.detector.getBackgrounds()[this.mainTrigger],
-      hasReachedLimit: this.finishedCount >= MAX_INCIDENT_COUNT,
+      hasReachedLimit: this.hasReachedLimit,
       ...this.gapTracker.getSummary(clock.getEpochMs()),
     };
   }
 
   private getStatus(): MonitorStatus {
-    if (this.finishedCount >= MAX_INCIDENT_COUNT) return { kind: "limitReached" };
+    if (this.hasReachedLimit) return { kind: "limitReached" };
     if (this.gapTracker.getOpenGap(this.dependencies.services.clock.getEpochMs())) return { kind: "noSignal" };
     const threshold = this.detector.getThreshold(this.mainTrigger);
     if (threshold !== null) return { kind: "watching", value: this.latestValue, threshold };
@@ -199,12 +189,14 @@ export class MonitorRun {
   }
 
   private createState(): MonitorState {
-    const { items, unwrittenIds } = this.dependencies.store.getState().drafts;
+    const { services, store } = this.dependencies;
+    const { items, unwrittenIds } = store.getState().drafts;
     return {
       status: this.getStatus(),
       summary: this.createSummary(),
-      incidentCount: this.finishedCount + Number(this.detector.hasOpenIncident),
+      incidentCount: this.draftWriter.finishedCount + Number(this.detector.hasOpenIncident),
       drafts: items,
+      isVibrationMissing: Boolean(this.vibrationGapTracker?.getOpenGap(services.clock.getEpochMs())),
       hasUnwrittenDrafts: unwrittenIds.length > 0,
     };
   }

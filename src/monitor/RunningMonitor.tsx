@@ -4,6 +4,7 @@ import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Localizer } from "@/i18n/createLocalizer";
 import { useLocalizer } from "@/i18n/LocaleProvider";
+import { joinParts } from "@/i18n/numberFormatters";
 import { Button } from "@/ui/Button";
 import { ConfirmSheet } from "@/ui/ConfirmSheet";
 import { LargeNumber } from "@/ui/LargeNumber";
@@ -41,8 +42,12 @@ function RunStatus({ run }: { run: MonitorRun }) {
   const localizer = useLocalizer();
   const state = useSyncExternalStore(run.state.subscribe, run.state.getState);
   const { t, formatTime, formatNumber } = localizer;
-  const { status, summary, incidentCount, drafts, hasUnwrittenDrafts } = state;
-  const remarks = [describeUnmeasured(localizer, summary), hasUnwrittenDrafts ? t("monitor.writeFailed") : null];
+  const { status, summary, incidentCount, drafts, hasUnwrittenDrafts, isVibrationMissing } = state;
+  const remarks = [
+    describeUnmeasured(localizer, summary),
+    isVibrationMissing ? joinParts(t("mode.vibration"), t("monitor.noVibration")) : null,
+    hasUnwrittenDrafts ? t("monitor.writeFailed") : null,
+  ];
 
   return (
     <>

@@ -4,6 +4,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { Profiler, type ReactNode } from "react";
 import { AppProviders } from "@/AppProviders";
 import type { FakeServices } from "@dev/fakes/createFakeServices";
+import { createHandheldMotion } from "@dev/fakes/motionSignals";
 import { createTestServices } from "@dev/testing/createTestServices";
 import { BACKGROUND_DB, playTone } from "@dev/testing/monitorRun";
 import { exportCsv, parseCsvRows, pressButton, pressConfirmation, renderWithRecords } from "@dev/testing/recordActions";
@@ -31,6 +32,16 @@ async function playIncident(services: FakeServices, durationSec: number): Promis
   });
   await advanceTime(1);
 }
+
+it("says in Both that vibration is not measured while the phone is not flat", async () => {
+  const { services, user } = await renderWithRecords([], { url: "/monitor", settings: { lastMode: "both" } });
+  services.accelerometer.signal = createHandheldMotion();
+  await pressButton(user, "Start monitoring");
+
+  await advanceTime(6);
+
+  expect(screen.getByText("Vibration · Not measuring. Lay the phone flat and let go.")).toBeOnTheScreen();
+});
 
 it("counts from the margin that the user has set", async () => {
   const { services, user } = await openMonitor();
