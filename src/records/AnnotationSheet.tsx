@@ -60,7 +60,7 @@ export function AnnotationSheet(props: AnnotationSheetProps) {
     <>
       {save.hasFailed && <Notice message={t("annotation.saveFailed")} />}
       <ButtonPair
-        secondary={{ label: t("common.cancel"), disabled: save.isPending, onPress: () => guard.leaveScreen() }}
+        secondary={{ label: t("common.cancel"), disabled: save.isPending, onPress: handleDismiss }}
         primary={{
           label: t("common.save"),
           disabled: getNoteLength(annotation.note) > MAX_NOTE_LENGTH,
