@@ -1,5 +1,4 @@
-import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useMemo } from "react";
 import { type DoseDay, getNoiseDose } from "@/dose/doseDay";
 import { getA8 } from "@/dose/vibrationExposure";
 import { useLocalizer } from "@/i18n/LocaleProvider";
@@ -9,12 +8,8 @@ import { useDoseState } from "@/session/hooks";
 import { getDoseDay } from "@/store/doseSlice";
 import { useSetting } from "@/store/hooks";
 import { listDateKeys } from "@/time/timestamp";
-import { Card } from "@/ui/Card";
 import { AxisLabels } from "@/ui/charts/AxisLabels";
-import { Bars } from "@/ui/charts/Bars";
-import { Scrubber } from "@/ui/charts/Scrubber";
-import { layout } from "@/ui/layout";
-import { Text } from "@/ui/Text";
+import { BarChartCard } from "@/ui/charts/BarChartCard";
 import { useTheme } from "@/ui/theme";
 import { SPACING } from "@/ui/tokens";
 import { getDoseColor } from "./doseColor";
@@ -24,7 +19,6 @@ export function WeekCard() {
   const { t, formatPercent, formatWeekday, formatDay, formatAcceleration } = useLocalizer();
   const { colors } = useTheme();
   const [standard] = useSetting("standard");
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const state = useDoseState();
   const dates = useMemo(() => listDateKeys(state.today, DOSE_HISTORY_DAY_COUNT), [state.today]);
   const days = dates.map((date) => getDoseDay(state, date));
@@ -37,36 +31,24 @@ export function WeekCard() {
       formatDose(day),
       day.vibrationDurationSec > 0 && `A(8) ${formatAcceleration(getA8(day.vibA8Sum))}`,
     );
-  const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
   const bars = days.map((day) => {
     const fraction = getNoiseDose(day, standard);
     return { fraction, color: day.soundDurationSec > 0 ? getDoseColor(fraction) : colors.surfaceVariant };
   });
 
+  const descriptions = days.map(describeDay);
   return (
-    <Card>
-      <View style={layout.spread}>
-        <Text variant="sectionLabel" role="heading">
-          {t("exposure.lastDays")}
-        </Text>
-        <Text variant="captionBold" tone="textSecondary">
-          {selectedDay ? describeDay(selectedDay) : standard}
-        </Text>
-      </View>
-      <View>
-        <Scrubber
-          label={days.map(describeDay).join(". ")}
-          itemCount={days.length}
-          onScrub={setSelectedIndex}
-          style={styles.chart}
-        >
-          <Bars bars={bars} gap={SPACING.sm} selectedIndex={selectedIndex} />
-        </Scrubber>
-        <AxisLabels labels={dates.map(formatWeekday)} align="center" />
-        <AxisLabels labels={days.map(formatDose)} align="center" />
-      </View>
-    </Card>
+    <BarChartCard
+      title={t("exposure.lastDays")}
+      caption={standard}
+      describeBar={(index) => descriptions[index]}
+      summary={descriptions.join(". ")}
+      bars={bars}
+      gap={SPACING.sm}
+      height={64}
+    >
+      <AxisLabels labels={dates.map(formatWeekday)} align="center" />
+      <AxisLabels labels={days.map(formatDose)} align="center" />
+    </BarChartCard>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: 64 } });

@@ -1,19 +1,14 @@
 import { maxIndex } from "d3-array";
-import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useMemo } from "react";
 import { useLocalizer } from "@/i18n/LocaleProvider";
 import { joinParts } from "@/i18n/numberFormatters";
 import { countRecords, groupByStartHour } from "@/records/countRecords";
 import { useSetting } from "@/store/hooks";
 import type { Measurement } from "@/store/measurementSchema";
-import { HOURS_PER_DAY, isNightMinute } from "@/time/nightHours";
+import { isNightMinute } from "@/time/nightHours";
 import { MINUTES_PER_HOUR } from "@/time/timestamp";
-import { Card } from "@/ui/Card";
 import { AxisLabels } from "@/ui/charts/AxisLabels";
-import { Bars } from "@/ui/charts/Bars";
-import { Scrubber } from "@/ui/charts/Scrubber";
-import { layout } from "@/ui/layout";
-import { Text } from "@/ui/Text";
+import { BarChartCard } from "@/ui/charts/BarChartCard";
 import { useTheme } from "@/ui/theme";
 
 const LABELLED_HOURS = [0, 6, 12, 18];
@@ -23,7 +18,6 @@ export function HourChart({ records }: { records: readonly Measurement[] }) {
   const { t, formatMinuteOfDay, formatNumber } = useLocalizer();
   const { colors } = useTheme();
   const [nightHours] = useSetting("nightHours");
-  const [selectedHour, setSelectedHour] = useState<number | null>(null);
   const counts = useMemo(() => groupByStartHour(records).map((group) => group.length), [records]);
   const { total, atNight } = useMemo(() => countRecords(records, nightHours), [records, nightHours]);
 
@@ -37,30 +31,16 @@ export function HourChart({ records }: { records: readonly Measurement[] }) {
   });
 
   return (
-    <Card>
-      <View style={layout.spread}>
-        <Text variant="sectionLabel" role="heading">
-          {t("history.whenItHappens")}
-        </Text>
-        <Text variant="captionBold" tone="textSecondary">
-          {selectedHour === null
-            ? t("history.atNight", { night: formatNumber(atNight), total: formatNumber(total) })
-            : joinParts(formatHour(selectedHour), t("history.readingCount", { count: counts[selectedHour] ?? 0 }))}
-        </Text>
-      </View>
-      <View>
-        <Scrubber
-          label={t("history.busiestHour", { time: formatHour(maxIndex(counts)) })}
-          itemCount={HOURS_PER_DAY}
-          onScrub={setSelectedHour}
-          style={styles.chart}
-        >
-          <Bars bars={bars} gap={3} selectedIndex={selectedHour} />
-        </Scrubber>
-        <AxisLabels labels={LABELLED_HOURS.map(formatHour)} align="left" />
-      </View>
-    </Card>
+    <BarChartCard
+      title={t("history.whenItHappens")}
+      caption={t("history.atNight", { night: formatNumber(atNight), total: formatNumber(total) })}
+      describeBar={(hour) => joinParts(formatHour(hour), t("history.readingCount", { count: counts[hour] ?? 0 }))}
+      summary={t("history.busiestHour", { time: formatHour(maxIndex(counts)) })}
+      bars={bars}
+      gap={3}
+      height={48}
+    >
+      <AxisLabels labels={LABELLED_HOURS.map(formatHour)} align="left" />
+    </BarChartCard>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: 48 } });

@@ -12,7 +12,7 @@ function Bar({ fraction, color, isDimmed }: { fraction: number; color: string; i
   return <Animated.View style={[styles.bar, { backgroundColor: color }, isDimmed && styles.dimmed, heightStyle]} />;
 }
 
-interface BarsProps {
+export interface BarsProps {
   bars: readonly { fraction: number; color: string }[];
   gap: number;
   /** The other bars are dimmed while one is selected. */
