@@ -7,12 +7,22 @@ import { VibrationMeter } from "@/vibration/VibrationMeter";
 
 const samplesSchema = z.array(z.object({ timestampSec: z.number(), x: z.number(), y: z.number(), z: z.number() }));
 
+const trimText = (text: string) => text.trim();
+
 function parseSamples(csv: string): AccelerationSample[] {
-  const { data } = parse(csv, { header: true, dynamicTyping: true, skipEmptyLines: "greedy" });
+  const { data } = parse(csv, {
+    header: true,
+    dynamicTyping: true,
+    skipEmptyLines: "greedy",
+    transformHeader: trimText,
+    transform: trimText,
+  });
   const result = samplesSchema.safeParse(data);
   if (result.success) return result.data;
   const [rowIndex, column] = result.error.issues[0]?.path ?? [];
-  throw new Error(`Expected a number in column ${String(column)} of data row ${Number(rowIndex) + 1}.`);
+  throw new Error(
+    `Expected a number in column ${String(column)} of data row ${Number(rowIndex) + 1}, under the header timestampSec,x,y,z.`,
+  );
 }
 
 function measureSamples(samples: AccelerationSample[], selfNoise: Vector3) {
