@@ -15,9 +15,9 @@ export class SpectrumAnalyzer {
     (_, index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * index) / WINDOW_LENGTH),
   );
   private readonly recentSamples = new Float32Array(WINDOW_LENGTH);
-  private readonly windowedSamples = new Array<number>(WINDOW_LENGTH).fill(0);
+  private readonly windowedSamples = new Float64Array(WINDOW_LENGTH);
   /** Interleaved real and imaginary parts. */
-  private readonly bins = this.fft.createComplexArray() as number[];
+  private readonly bins = new Float64Array(2 * WINDOW_LENGTH);
   private sampleCount = 0;
   private frameCount = 0;
 

@@ -2,7 +2,9 @@ import { DURATION_TOLERANCE_SEC } from "./duration";
 
 /** The time-weighted mean of the values added over the last `windowSec` of measured time. */
 export class RollingMean {
-  private readonly entries: { value: number; durationSec: number }[] = [];
+  private entries: { value: number; durationSec: number }[] = [];
+  /** Earlier entries have been evicted. They are removed in bulk, because `shift` moves every element on Hermes. */
+  private oldestIndex = 0;
   private durationSec = 0;
   private integral = 0;
 
@@ -17,13 +19,17 @@ export class RollingMean {
     this.durationSec += durationSec;
     this.integral += value * durationSec;
 
-    let oldest = this.entries[0];
+    let oldest = this.entries[this.oldestIndex];
     while (oldest && this.durationSec - oldest.durationSec >= this.windowSec - DURATION_TOLERANCE_SEC) {
-      this.entries.shift();
+      this.oldestIndex += 1;
       this.durationSec -= oldest.durationSec;
       this.integral -= oldest.value * oldest.durationSec;
       this.onEvict?.(oldest.value);
-      oldest = this.entries[0];
+      oldest = this.entries[this.oldestIndex];
+    }
+    if (this.oldestIndex > this.entries.length / 2) {
+      this.entries = this.entries.slice(this.oldestIndex);
+      this.oldestIndex = 0;
     }
   }
 

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import type { Clock } from "./clock";
 
@@ -52,13 +52,18 @@ export function getSecondOfDay(timestamp: Timestamp): number {
   return (getWallClockDate(timestamp).getTime() - getWallClockDate(getDateKey(timestamp)).getTime()) / MS_PER_SECOND;
 }
 
+function formatDateKey(date: Date): DateKey {
+  return formatISO(date, { representation: "date" });
+}
+
 export function shiftDateKey(date: DateKey, dayCount: number): DateKey {
-  return lightFormat(addDays(parseISO(date), dayCount), "yyyy-MM-dd");
+  return formatDateKey(addDays(parseISO(date), dayCount));
 }
 
 /** Returns the `dayCount` days that end with `lastDate`, oldest first. */
 export function listDateKeys(lastDate: DateKey, dayCount: number): DateKey[] {
-  return Array.from({ length: dayCount }, (_, index) => shiftDateKey(lastDate, index + 1 - dayCount));
+  const last = parseISO(lastDate);
+  return Array.from({ length: dayCount }, (_, index) => formatDateKey(addDays(last, index + 1 - dayCount)));
 }
 
 /** Counts the days from `firstDate` to `lastDate`, both included. */

@@ -1,7 +1,7 @@
 import { extent, sort } from "d3-array";
 import escapeHtml from "escape-html";
 import type { Localizer } from "@/i18n/createLocalizer";
-import { type BatchOptions, mapBatches } from "@/series/batches";
+import { type BatchOptions, mapBatches, yieldToEventLoop } from "@/series/batches";
 import type { Measurement } from "@/store/measurementSchema";
 import type { NightHours } from "@/time/nightHours";
 import { type DateKey, getDateKey, getEpochMs } from "@/time/timestamp";
@@ -89,13 +89,19 @@ export async function createDiaryHtml(options: DiaryOptions): Promise<string> {
     periodStart ? [periodStart, today, ...recordDates] : recordDates,
   );
   const content = { localizer, records, nightHours, firstDate, lastDate };
+  // Each of these steps passes over all records.
+  await yieldToEventLoop();
+  const summary = renderSummary(content);
+  await yieldToEventLoop();
+  const charts = renderCharts(content);
+  await yieldToEventLoop();
 
   return `<!DOCTYPE html><html lang="${localizer.language}"><head><meta charset="utf-8">
 <title>${escapeHtml(localizer.t("diary.title"))}</title>
 <style>${createStylesheet(getPageFormat(localizer.regionCode))}</style></head><body>
 ${renderHeading(content, today)}
-${renderSummary(content)}
-${renderCharts(content)}
+${summary}
+${charts}
 ${renderMethod(content)}
 ${await renderEntries(content, onProgress)}
 </body></html>`;
