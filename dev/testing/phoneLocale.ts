@@ -15,6 +15,10 @@ export function resetPhoneLocale(): void {
   phoneLocale.setState(DEFAULT_LOCALE);
 }
 
+export function getCalendars() {
+  return [{ timeZone: "UTC" }];
+}
+
 export function useLocales() {
   return useSyncExternalStore(phoneLocale.subscribe, phoneLocale.getState).languageTags.map((languageTag) => {
     const [languageCode, regionCode = null] = languageTag.split("-");

@@ -3,9 +3,9 @@ import { randomUUID } from "expo-crypto";
 import { modelName } from "expo-device";
 import { Linking } from "react-native";
 import type { Services } from "@/services/types";
-import { systemClock } from "@/time/clock";
 import { createAccelerometer } from "./accelerometer";
 import { createAdSlot } from "./adSlot";
+import { createClock } from "./clock";
 import { createFileSharer } from "./fileSharer";
 import { createHaptics } from "./haptics";
 import { createLifecycle } from "./lifecycle";
@@ -19,18 +19,19 @@ function reportError(error: unknown): void {
 }
 
 export function createDeviceServices(): Services {
+  const clock = createClock();
   return {
     microphone: createMicrophone(reportError),
     accelerometer: createAccelerometer(),
     storage: AsyncStorage,
-    fileSharer: createFileSharer(systemClock),
+    fileSharer: createFileSharer(clock),
     viewCapture: createViewCapture(),
     pdfPrinter: createPdfPrinter(),
     haptics: createHaptics(),
     wakeLock: createWakeLock(),
     lifecycle: createLifecycle(),
     adSlot: createAdSlot(),
-    clock: systemClock,
+    clock,
     deviceModel: modelName,
     createId: randomUUID,
     openSystemSettings: () => Linking.openSettings(),

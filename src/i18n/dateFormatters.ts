@@ -21,12 +21,18 @@ export function createDateFormatters(locale: string, uses24HourClock: boolean | 
 
   const timeOptions: Intl.DateTimeFormatOptions = { hour: uses24HourClock ? "2-digit" : "numeric", minute: "2-digit" };
   if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? "h23" : "h12";
-  const formatClockTime = createFormatter(timeOptions);
+  const createTimeFormatter = (options: Intl.DateTimeFormatOptions) => {
+    const formatDate = createFormatter(options);
+    // Hermes on Android can write the hour after midnight as 24, even for h23.
+    return (date: Date) => formatDate(date).replace(/^24/, "00");
+  };
+  const formatClockTime = createTimeFormatter(timeOptions);
+  const formatPreciseTime = createTimeFormatter({ ...timeOptions, second: "2-digit" });
   const formatTime = (timestamp: Timestamp) => formatClockTime(getWallClockDate(timestamp));
 
   return {
     formatTime,
-    formatTimeWithSeconds: createLocalFormatter({ ...timeOptions, second: "2-digit" }),
+    formatTimeWithSeconds: (timestamp: Timestamp) => formatPreciseTime(getWallClockDate(timestamp)),
     formatMinuteOfDay: (minute: number) => formatClockTime(new Date(minute * SECONDS_PER_MINUTE * MS_PER_SECOND)),
     /** Gives one time if both fall in the same minute. */
     formatTimeRange: (start: Timestamp, end: Timestamp) => [...new Set([start, end].map(formatTime))].join("–"),

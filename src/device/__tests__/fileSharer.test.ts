@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { systemClock } from "@/time/clock";
 import { createFileSharer } from "../fileSharer";
 
 // jest-expo replaces the native side of expo-file-system with the library's own in-memory implementation.
@@ -9,7 +8,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const HOUR_MS = 60 * 60 * 1000;
 
 function createSharerAt(epochMs: number) {
-  return createFileSharer({ ...systemClock, getEpochMs: () => epochMs });
+  return createFileSharer({ getEpochMs: () => epochMs, getUtcOffsetMinutes: () => 0 });
 }
 
 function createTemporaryFile(content: string): File {

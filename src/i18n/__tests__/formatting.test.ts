@@ -36,7 +36,14 @@ it.each([
   expect(time.replace(" ", "\u00a0")).toBe(expected);
 });
 
-it("writes the hour after midnight as 00 on a 24-hour clock", () => {
+afterEach(() => jest.restoreAllMocks());
+
+it.each(["h23", "h24"] as const)("writes the hour after midnight as 00 on an engine that applies %s", (hourCycle) => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, "DateTimeFormat")
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hourCycle }));
+
   expect(createFor({ regionCode: "US" }).formatTime("2027-01-10T00:05:00.000-05:00")).toBe("00:05");
 });
 
