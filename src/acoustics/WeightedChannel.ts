@@ -81,7 +81,9 @@ export class WeightedChannel {
 
     for (let index = 0; index < length;) {
       let blockSum = 0;
-      for (const blockEnd = index + BLOCK_LENGTH; index < blockEnd; index++) {
+      const blockEnd = index + BLOCK_LENGTH;
+      // With the test at the end, Hermes emits half as many register moves for each sample.
+      do {
         let sample = frame[index] as number;
         if (sample * sample > clippingSquare) isClipped = true;
 
@@ -102,7 +104,7 @@ export class WeightedChannel {
         const square = sample * sample;
         blockSum += square;
         if (square > peakSquare) peakSquare = square;
-      }
+      } while (++index < blockEnd);
       frameSum += blockSum;
       fast += fastK * (blockSum - fast);
       slow += slowK * (blockSum - slow);
