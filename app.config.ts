@@ -67,6 +67,8 @@ export function createAppConfig(repositoryPath: string): ExpoConfig {
       ],
       // The accelerometer raises no prompt, but the App Store requires the text because the library links the pedometer.
       ["expo-sensors", { motionPermission: englishLocale.ios.NSMotionUsageDescription }],
+      // With enforced contrast, Android lights a strip behind its buttons, which would glow all night under Monitor.
+      ["expo-navigation-bar", { enforceContrast: false }],
       ["expo-localization", { supportedLocales: LANGUAGES }],
       [
         "expo-splash-screen",

@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { View } from "react-native";
 import { BandCrossFade } from "@/ui/BandCrossFade";
 import { BandGradient } from "@/ui/BandGradient";
 import { layout } from "@/ui/layout";
+import { SystemBars } from "@/ui/SystemBars";
 import { useTheme } from "@/ui/theme";
 import { useBandName } from "./hooks";
 
@@ -16,7 +16,7 @@ export function MeterGradient() {
   const isFocused = useIsFocused();
   return (
     <>
-      {isFocused && <StatusBar style={hasLightText ? "light" : "dark"} />}
+      {isFocused && <SystemBars isOnDark={hasLightText} />}
       <BandCrossFade
         band={bandName}
         renderLayer={(band) => <BandGradient band={band} endFraction={GRADIENT_END_FRACTION} />}

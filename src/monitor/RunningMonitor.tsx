@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Localizer } from "@/i18n/createLocalizer";
@@ -12,6 +11,7 @@ import { layout } from "@/ui/layout";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Screen } from "@/ui/Screen";
 import { ScrollContent } from "@/ui/ScrollContent";
+import { SystemBars } from "@/ui/SystemBars";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/tokens";
 import { useLeaveGuard } from "@/ui/useLeaveGuard";
@@ -100,7 +100,7 @@ export function RunningMonitor({ run }: { run: MonitorRun }) {
   );
   return (
     <Screen footer={footer}>
-      <StatusBar style="light" />
+      <SystemBars isOnDark />
       <ScrollContent>
         <RunStatus run={run} />
       </ScrollContent>

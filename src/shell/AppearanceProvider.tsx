@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { LocaleProvider } from "@/i18n/LocaleProvider";
 import { useSetting } from "@/store/hooks";
+import { SystemBars } from "@/ui/SystemBars";
 import { ThemeContext, THEMES } from "@/ui/theme";
 
 /** Applies the theme and language settings. */
@@ -21,7 +21,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   return (
     <LocaleProvider language={language}>
       <ThemeContext value={theme}>
-        <StatusBar style={isDark ? "light" : "dark"} />
+        <SystemBars isOnDark={isDark} />
         <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
       </ThemeContext>
     </LocaleProvider>
