@@ -1,6 +1,6 @@
 import Slider from "@react-native-community/slider";
-import { useState } from "react";
-import { Platform, StyleSheet, TextInput, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, Platform, StyleSheet, TextInput, View } from "react-native";
 import { useLocalizer } from "@/i18n/LocaleProvider";
 import { getLevelUnit } from "@/i18n/numberFormatters";
 import { parseDecimal } from "@/i18n/parseDecimal";
@@ -18,6 +18,11 @@ import { FONT_FAMILIES, RADII, SIZES, SPACING } from "@/ui/tokens";
 const STEP_DB = 0.1;
 /** The number pads of iOS have no minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+
+function parseOffset(text: string): number | null {
+  const value = parseDecimal(text);
+  return value !== null && Math.abs(value) <= MAX_OFFSET_DB ? roundTo(value, 1) : null;
+}
 
 function LiveReading() {
   const { t, formatLevel } = useLocalizer();
@@ -38,6 +43,8 @@ export function OffsetControl() {
   const [offsetDb, setStoredOffset] = useSetting("calibrationOffset");
   const [typedText, setTypedText] = useState<string | null>(null);
   const [isInvalid, setIsInvalid] = useState(false);
+  const typedOffsetDb = parseOffset(typedText ?? "");
+  const shownOffsetDb = typedOffsetDb ?? offsetDb;
 
   const setOffset = (value: number) => {
     setTypedText(null);
@@ -46,10 +53,14 @@ export function OffsetControl() {
   };
   const applyTypedText = () => {
     if (typedText === null) return;
-    const value = parseDecimal(typedText);
-    if (value !== null && Math.abs(value) <= MAX_OFFSET_DB) setOffset(value);
-    else setIsInvalid(true);
+    if (typedOffsetDb === null) setIsInvalid(true);
+    else setOffset(typedOffsetDb);
   };
+  // Android's back button hides the keyboard but leaves the field focused.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", applyTypedText);
+    return () => subscription.remove();
+  });
 
   return (
     <View style={styles.control}>
@@ -60,9 +71,9 @@ export function OffsetControl() {
       <Stepper
         decreaseLabel={t("settings.offsetDecrease")}
         increaseLabel={t("settings.offsetIncrease")}
-        canDecrease={offsetDb > -MAX_OFFSET_DB}
-        canIncrease={offsetDb < MAX_OFFSET_DB}
-        onStep={(direction) => setOffset(offsetDb + direction * STEP_DB)}
+        canDecrease={shownOffsetDb > -MAX_OFFSET_DB}
+        canIncrease={shownOffsetDb < MAX_OFFSET_DB}
+        onStep={(direction) => setOffset(shownOffsetDb + direction * STEP_DB)}
       >
         <View style={styles.entry}>
           <TextInput
