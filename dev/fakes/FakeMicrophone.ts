@@ -14,8 +14,8 @@ interface Stream {
 export class FakeMicrophone implements Microphone {
   baselineDb = 117;
   permission: MicrophonePermission = "granted";
-  /** The user's answer to the system dialog. */
-  requestResult: MicrophonePermission = "granted";
+  /** The result of a request; null grants an undetermined permission and leaves any other as it is. */
+  requestResult: MicrophonePermission | null = null;
   signal: SoundSignal = createTone(60);
   sampleRate = 48000;
   /** Samples per buffer; null gives 100 ms. */
@@ -36,7 +36,7 @@ export class FakeMicrophone implements Microphone {
   }
 
   requestPermission(): Promise<MicrophonePermission> {
-    this.permission = this.requestResult;
+    this.permission = this.requestResult ?? (this.permission === "denied" ? "denied" : "granted");
     return this.getPermission();
   }
 

@@ -39,6 +39,7 @@ test.describe("on a 360×640 phone with a status bar", () => {
     "overloaded",
     "tractor",
     "harmful,washing-machine,both",
+    "loud,tractor,both",
     "harmful,hand-held,both",
   ]) {
     test(`the Meter fits with the ad slot in the scenario ${scenario}`, async ({ page }) => {

@@ -15,6 +15,7 @@ import { ScreenTitle } from "@/ui/ScreenTitle";
 import { ScrollContent } from "@/ui/ScrollContent";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { SPACING } from "@/ui/tokens";
+import { useScrollReporting } from "@/ui/useScrollReporting";
 import { DayHeading } from "./DayHeading";
 import { DeleteConfirmation } from "./DeleteConfirmation";
 import { createHistoryItems, filterRecords, type HistoryItem, MODE_FILTERS, type ModeFilter } from "./historyItems";
@@ -24,6 +25,7 @@ import { HourChart } from "./HourChart";
 
 export function HistoryScreen() {
   const { t } = useTranslation();
+  const scrollReporting = useScrollReporting();
   const tabBarInset = useTabBarInset();
   const { hasAccelerometer } = useSession();
   const { items: records, status } = useRecords();
@@ -87,6 +89,7 @@ export function HistoryScreen() {
     <Screen>
       {hasRecords ? (
         <FlashList
+          {...scrollReporting}
           data={items}
           renderItem={renderItem}
           keyExtractor={({ key }) => key}

@@ -65,8 +65,12 @@ export function VibrationStatisticRow() {
   );
 }
 
-export function ActionValueStatus() {
-  return <Text variant="caption">{describeActionValue(useStatusContext())}</Text>;
+/** In Both, which has less room, it appears only once the action value matters. */
+export function ActionValueStatus({ isPaired }: { isPaired?: boolean }) {
+  const context = useStatusContext();
+  const text = describeActionValue(context);
+  if (text === null || (isPaired && text === context.localizer.t("meter.belowActionValue"))) return null;
+  return <Text variant="caption">{text}</Text>;
 }
 
 /** The vibration line of the panel in Both. */
@@ -84,6 +88,7 @@ export function VibrationSummary({ isCompact }: { isCompact: boolean }) {
           value={formatStatistic("rms")}
         />
         <InlineStatistic label={t("meter.vibrationMax")} value={formatStatistic("max")} />
+        <ActionValueStatus isPaired />
       </View>
       <Sparkline
         points={points}

@@ -5,6 +5,7 @@ import { SettingsProblemNotice } from "@/notices/SettingsProblemNotice";
 import { useMeterValue } from "@/session/hooks";
 import { layout, useTabBarInset } from "@/ui/layout";
 import { SPACING } from "@/ui/tokens";
+import { useScrollReporting } from "@/ui/useScrollReporting";
 import { AdBanner } from "./AdBanner";
 import { Headline } from "./Headline";
 import { useShownSensors } from "./hooks";
@@ -20,6 +21,7 @@ import { StatusPills } from "./StatusPills";
 
 export function MeterScreen() {
   const { top } = useSafeAreaInsets();
+  const scrollReporting = useScrollReporting();
   const tabBarInset = useTabBarInset();
   const sensors = useShownSensors();
   const blocker = useMeterValue(({ sound: { kind } }) =>
@@ -33,7 +35,7 @@ export function MeterScreen() {
   return (
     <View style={[layout.fill, { paddingTop: top }]}>
       <MeterGradient />
-      <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.content}>
+      <ScrollView {...scrollReporting} bounces={false} overScrollMode="never" contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <MeterToolbar
             hasSpectrum={hasSpectrum}

@@ -6,13 +6,13 @@ import { layout } from "@/ui/layout";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING } from "@/ui/tokens";
 import { useAnnouncement } from "@/ui/useAnnouncement";
-import { useBandColors, useOpenSystemSettings } from "./hooks";
+import { useBandColors, useEnableMicrophone } from "./hooks";
 
 /** Takes the reading's position when sound cannot be measured. */
 export function MicrophoneProblem({ problem }: { problem: "denied" | "unavailable" }) {
   const { t } = useTranslation();
   const band = useBandColors();
-  const openSystemSettings = useOpenSystemSettings();
+  const enableMicrophone = useEnableMicrophone();
   const title = problem === "denied" ? t("meter.microphoneOff") : t("meter.microphoneUnavailable");
   useAnnouncement(title);
 
@@ -25,7 +25,7 @@ export function MicrophoneProblem({ problem }: { problem: "denied" | "unavailabl
         {title}
       </Text>
       {problem === "denied" ? (
-        <Button label={t("meter.openSystemSettings")} icon="settings" isCompact onPress={openSystemSettings} />
+        <Button label={t("meter.openSystemSettings")} icon="settings" isCompact onPress={enableMicrophone} />
       ) : (
         <Text color={band.text} style={layout.centeredText}>
           {t("meter.microphoneUnavailableHint")}

@@ -7,7 +7,7 @@ import { Text } from "@/ui/Text";
 import { type BandColors, RADII, SIZES, SPACING } from "@/ui/tokens";
 import { Touchable } from "@/ui/Touchable";
 import { useAnnouncement } from "@/ui/useAnnouncement";
-import { useBandColors, useOpenSystemSettings } from "./hooks";
+import { useBandColors, useEnableMicrophone } from "./hooks";
 import { getCaveats, getStatusMessages, type StatusMessage } from "./statusMessages";
 import { useStatusContext } from "./useStatusContext";
 
@@ -27,7 +27,7 @@ const Pill = memo(function Pill({ icon, text, band }: StatusMessage & { band: Ba
 export function StatusPills() {
   const context = useStatusContext();
   const band = useBandColors();
-  const openSystemSettings = useOpenSystemSettings();
+  const enableMicrophone = useEnableMicrophone();
   const messages = getStatusMessages(context);
   const caveats = joinParts(...getCaveats(context));
   useAnnouncement(messages.find(({ icon }) => icon === "warning")?.text ?? null);
@@ -40,7 +40,7 @@ export function StatusPills() {
         ))}
       </View>
       {context.meter.sound.kind === "denied" && (
-        <Touchable onPress={openSystemSettings} style={[layout.centered, styles.button]}>
+        <Touchable onPress={enableMicrophone} style={[layout.centered, styles.button]}>
           <Pill icon="microphoneOff" text={context.localizer.t("meter.microphoneOff")} band={band} />
         </Touchable>
       )}

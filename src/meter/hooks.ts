@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/ServicesContext";
 import { useAsyncAction } from "@/services/useAsyncAction";
-import { useMeterValue } from "@/session/hooks";
+import { useMeterValue, useSession } from "@/session/hooks";
 import { useTheme } from "@/ui/theme";
 import { useToast } from "@/ui/Toast";
 import type { BandColors, BandName } from "@/ui/tokens";
@@ -22,10 +22,17 @@ export function useShownSensors(): "sound" | "vibration" | "both" {
   });
 }
 
-export function useOpenSystemSettings(): () => void {
+/** Returns the action of the "Microphone off" button: it opens the system settings unless the system asks again. */
+export function useEnableMicrophone(): () => void {
   const { t } = useTranslation();
   const showToast = useToast();
   const { openSystemSettings } = useServices();
-  const { start } = useAsyncAction(openSystemSettings, () => showToast(t("meter.systemSettingsFailed"), "error"));
+  const { soundInput } = useSession();
+  const enableMicrophone = async () => {
+    // On Android, expo-audio keeps reporting a dismissed dialog or "Ask every time" as final until the next request.
+    await soundInput.requestPermission();
+    if (soundInput.status.getState() === "denied") await openSystemSettings();
+  };
+  const { start } = useAsyncAction(enableMicrophone, () => showToast(t("meter.systemSettingsFailed"), "error"));
   return () => start();
 }

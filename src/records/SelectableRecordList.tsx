@@ -5,6 +5,7 @@ import type { Measurement } from "@/store/measurementSchema";
 import { GroupedRow } from "@/ui/GroupedRow";
 import { Icon } from "@/ui/Icon";
 import { SPACING } from "@/ui/tokens";
+import { useScrollReporting } from "@/ui/useScrollReporting";
 import { RecordRow } from "./RecordRow";
 
 interface SelectableRecordListProps extends Pick<FlashListProps<Measurement>, "ListHeaderComponent"> {
@@ -17,12 +18,14 @@ interface SelectableRecordListProps extends Pick<FlashListProps<Measurement>, "L
 /** Records with check marks, all selected except `excludedIds`. */
 export function SelectableRecordList(props: SelectableRecordListProps) {
   const { records, excludedIds, onChangeExcludedIds, describeRow, ListHeaderComponent } = props;
+  const scrollReporting = useScrollReporting();
   const excluded = useMemo(() => new Set(excludedIds), [excludedIds]);
   const toggleRecord = ({ id }: Measurement) =>
     onChangeExcludedIds(excluded.has(id) ? excludedIds.filter((other) => other !== id) : [...excludedIds, id]);
 
   return (
     <FlashList
+      {...scrollReporting}
       data={records}
       extraData={excluded}
       keyExtractor={({ id }) => id}

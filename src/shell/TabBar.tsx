@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useMeterValue } from "@/session/hooks";
 import { FittedText } from "@/ui/FittedText";
 import { Icon } from "@/ui/Icon";
@@ -8,6 +8,10 @@ import { layout, useBottomInset } from "@/ui/layout";
 import { createThemedStyles } from "@/ui/theme";
 import { RADII, SHADOWS, SIZES, SPACING } from "@/ui/tokens";
 import { Touchable } from "@/ui/Touchable";
+
+/** iOS has no trait for a tab. VoiceOver reads the buttons in a tab bar as tabs. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+const TAB_BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 
 export const TABS = [
   { routeName: "index", key: "meter" },
@@ -25,14 +29,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   if (isAskingPermission && activeRouteName === "index") return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { bottom: bottomInset }]}>
       {TABS.map(({ routeName, key }) => {
         const isActive = routeName === activeRouteName;
         const tone = isActive ? "accent" : "textSecondary";
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={() => navigation.navigate(routeName)}
             style={[layout.centered, styles.tab, isActive && styles.activeTab]}

@@ -11,6 +11,7 @@ import { layout, useBottomInset } from "./layout";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme";
 import { MOTION, RADII, SPACING } from "./tokens";
+import { useScrollReporting } from "./useScrollReporting";
 
 const DISMISS_DISTANCE = 90;
 const RISE = { duration: MOTION.sheetMs, easing: Easing.bezier(0.22, 0.9, 0.32, 1) };
@@ -32,6 +33,7 @@ export function Sheet({ title, subtitle, footer, onDismiss = goBack, hasList, ch
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const scrollReporting = useScrollReporting();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -72,7 +74,7 @@ export function Sheet({ title, subtitle, footer, onDismiss = goBack, hasList, ch
           {hasList ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView {...scrollReporting} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           )}

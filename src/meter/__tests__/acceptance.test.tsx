@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { LinearGradient } from "expo-linear-gradient";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { createSineMotion } from "@dev/fakes/motionSignals";
 import { advanceTime, getSoundReadout, renderApp } from "@dev/testing/renderApp";
 
@@ -34,9 +35,9 @@ it("acceptance 3: NIOSH leaves about 1 h at 94 dB(A) on a fresh day", async () =
 it("acceptance 4: switching to OSHA leaves 4 h 35 min at the same level", async () => {
   const { user } = await renderApp({ levelDb: 94 });
 
-  await user.press(screen.getByRole("tab", { name: "Settings" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Settings" }));
   await user.press(screen.getByRole("radio", { name: "OSHA" }));
-  await user.press(screen.getByRole("tab", { name: "Meter" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
 
   expect(screen.getByText("Safe for 4 h 35 min today")).toBeOnTheScreen();
 });

@@ -26,6 +26,17 @@ it("offers the system settings after a refusal", async () => {
   expect(services.systemSettings.openCount).toBe(1);
 });
 
+it("measures without a detour to the settings when the system asks again and the user allows", async () => {
+  const { services, user } = await renderWithPermission("denied");
+  services.microphone.requestResult = "granted";
+
+  await user.press(screen.getByRole("button", { name: "Open settings" }));
+  await advanceTime(1);
+
+  expect(getSoundReadout()).toHaveAccessibleName(/^60\.0/);
+  expect(services.systemSettings.openCount).toBe(0);
+});
+
 it("measures vibration without asking for the microphone", async () => {
   const { services, user } = await renderWithPermission("undetermined");
 

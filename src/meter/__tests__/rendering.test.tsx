@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Profiler, type ReactNode } from "react";
 import { AppProviders } from "@/AppProviders";
+import { TAB_ROLE } from "@/shell/TabBar";
 import type { Mode } from "@/store/settingsSchema";
 import { createMachineMotion } from "@dev/fakes/motionSignals";
 import { createStreetSound } from "@dev/fakes/soundSignals";
@@ -65,7 +66,7 @@ it.each([
 it("commits nothing while the tabs with live values are hidden", async () => {
   const app = await launchWithChangingValues("both");
 
-  for (const name of ["Exposure", "Settings", "History"]) await app.user.press(screen.getByRole("tab", { name }));
+  for (const name of ["Exposure", "Settings", "History"]) await app.user.press(screen.getByRole(TAB_ROLE, { name }));
 
   expect(await app.countCommitsPerSec()).toBe(0);
 });

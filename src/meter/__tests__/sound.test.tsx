@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { FakeAdSlot } from "@dev/fakes/FakeAdSlot";
 import { createTone, DIGITAL_SILENCE } from "@dev/fakes/soundSignals";
 import { advanceTime, getSoundReadout, renderApp } from "@dev/testing/renderApp";
@@ -67,13 +68,13 @@ describe("controls", () => {
 
   it("keeps measuring on another tab", async () => {
     const { services, user } = await renderApp({ levelDb: 50 });
-    await user.press(screen.getByRole("tab", { name: "History" }));
+    await user.press(screen.getByRole(TAB_ROLE, { name: "History" }));
 
     services.microphone.signal = createTone(75);
     await advanceTime(2);
     services.microphone.signal = createTone(50);
     await advanceTime(1);
-    await user.press(screen.getByRole("tab", { name: "Meter" }));
+    await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
 
     expect(screen.getByLabelText("Max 75.0")).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import FFT from "fft.js";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { createTone, mixSounds } from "@dev/fakes/soundSignals";
 import { advanceTime, renderApp } from "@dev/testing/renderApp";
 
@@ -42,7 +43,7 @@ it("shows the value of the band under the finger", async () => {
 
 it.each([
   ["button", "Show graph"],
-  ["tab", "History"],
+  [TAB_ROLE, "History"],
 ])("runs no FFT once the %s %s has hidden it", async (role, name) => {
   const transformSpy = jest.spyOn(FFT.prototype, "realTransform");
   const { user } = await openSpectrum();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { createHandheldMotion, createSineMotion } from "@dev/fakes/motionSignals";
 import { advanceTime, getSoundReadout, renderApp, restartApp } from "@dev/testing/renderApp";
 
@@ -30,6 +31,33 @@ it("keeps the jolt of a tap on the screen out of the maximum and the average", a
 
   expect(screen.getByLabelText(/^Max 0\.20*$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Avg RMS 0\.20*$/)).toBeOnTheScreen();
+});
+
+it("keeps a long scroll, which sends no touch events, out of the vibration statistics", async () => {
+  const { services, user } = await renderApp({ url: "/exposure", settings: { lastMode: "vibration" } });
+
+  services.accelerometer.signal = createSineMotion(1);
+  for (let step = 0; step < 15; step++) {
+    fireEvent.scroll(screen.getByText("Noise today"));
+    await advanceTime(0.2);
+  }
+  services.accelerometer.signal = createSineMotion(0.2);
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
+  await advanceTime(4);
+
+  expect(screen.getByLabelText(/^Max 0\.20$/)).toBeOnTheScreen();
+});
+
+it("shows the time until the EU action value in Both", async () => {
+  // 8 h · 0.5² / 1² = 2 h, less what has just been measured.
+  await renderApp({
+    settings: { lastMode: "both" },
+    prepare: ({ accelerometer }) => (accelerometer.signal = createSineMotion(1)),
+  });
+
+  await advanceTime(4);
+
+  expect(screen.getByText(/^EU action value in (1 h 59 min|2 h)/)).toBeOnTheScreen();
 });
 
 it("opens in the last mode", async () => {

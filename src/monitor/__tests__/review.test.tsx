@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import type { Measurement } from "@/store/measurementSchema";
 import {
   enterNote,
@@ -106,7 +107,7 @@ it("keeps drafts out of History and the exports", async () => {
   const app = await launchWithDrafts([createSoundRecord({ note: "Saved one" })]);
   await pressButton(app.user, "Later");
 
-  await pressControl(app.user, "tab", "History");
+  await pressControl(app.user, TAB_ROLE, "History");
   expect(screen.getByText("1 reading on this phone")).toBeOnTheScreen();
   const csv = await exportCsv(app);
   await pressControl(app.user, "radio", "Noise diary (PDF)");

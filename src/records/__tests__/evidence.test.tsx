@@ -1,4 +1,5 @@
 import { act, screen, within } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { playTone } from "@dev/testing/monitorRun";
 import {
   exportCsv,
@@ -21,7 +22,7 @@ it("acceptance 12: measuring, saving and exporting work offline, with no error i
   await pressButton(user, "Close");
   await pressButton(user, "Save");
   await pressButton(user, "Save");
-  await pressControl(user, "tab", "History");
+  await pressControl(user, TAB_ROLE, "History");
   const csv = await exportCsv(app);
 
   expect(parseCsvRows(csv)).toMatchObject([{ soundLeq: "60" }]);
@@ -47,7 +48,7 @@ it("gives the same Leq, L10, L50 and L90 on the Meter, the record, the card and 
   for (const text of percentiles) expect(screen.getByText(text)).toBeOnTheScreen();
   await pressButton(user, "Save");
   await pressButton(user, "Save");
-  await pressControl(user, "tab", "History");
+  await pressControl(user, TAB_ROLE, "History");
   await pressButton(user, /73\.0 dB\(A\)/);
   expectStatistics(screen);
   await pressButton(user, "Share card");

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import type { FakeServices } from "@dev/fakes/createFakeServices";
 import { playTone } from "@dev/testing/monitorRun";
 import { enterNote, listStoredKeys, pressButton, pressControl, renderWithRecords } from "@dev/testing/recordActions";
@@ -19,7 +20,7 @@ it("acceptance 5: saving into an empty History shows one row with today's time a
 
   await user.type(screen.getByLabelText("Note"), "Footsteps upstairs");
   await pressButton(user, "Save");
-  await pressControl(user, "tab", "History");
+  await pressControl(user, TAB_ROLE, "History");
 
   expect(screen.getByText(/^Today/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /dB\(A\)/ })).toHaveAccessibleName(

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { setPhoneLocale } from "@dev/testing/phoneLocale";
 import { advanceTime, renderApp } from "@dev/testing/renderApp";
 
@@ -15,7 +16,7 @@ it("follows a change of the phone's language while it runs", async () => {
 
   act(() => setPhoneLocale(["de-DE"]));
 
-  expect(screen.getByRole("tab", { name: "Verlauf" })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: "Verlauf" })).toBeOnTheScreen();
 });
 
 it("switches by hand without a break in measuring", async () => {
@@ -26,7 +27,7 @@ it("switches by hand without a break in measuring", async () => {
   await user.press(screen.getByRole("button", { name: "Language" }));
   await user.press(screen.getByRole("radio", { name: "Deutsch" }));
   await user.press(screen.getByRole("button", { name: "Fertig" }));
-  await user.press(screen.getByRole("tab", { name: "Messen" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Messen" }));
 
   expect(screen.getByText(/0:1\d$/)).toBeOnTheScreen();
   expect(services.microphone.streams[0]).toBe(stream);

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { COLORS } from "@/ui/tokens";
 import { createTone } from "@dev/fakes/soundSignals";
 import { advanceTime, getSoundReadout, renderApp, restartApp } from "@dev/testing/renderApp";
@@ -14,9 +16,9 @@ it("acceptance 9: with an offset of +3.0 the same source reads 3.0 dB higher", a
   const { user } = await renderApp({ levelDb: 62 });
   expect(getSoundReadout()).toHaveTextContent(/^62\.0/);
 
-  await user.press(screen.getByRole("tab", { name: "Settings" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Settings" }));
   typeOffset("+3.0");
-  await user.press(screen.getByRole("tab", { name: "Meter" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
   await advanceTime(1);
 
   expect(getSoundReadout()).toHaveTextContent(/^65\.0/);
@@ -59,6 +61,25 @@ describe("the offset", () => {
     expect(screen.getByText("Reads 62.0 dB(A) now")).toBeOnTheScreen();
   });
 
+  it("steps from a typed value", async () => {
+    const { user } = await renderApp({ url: "/settings" });
+    fireEvent.changeText(getOffsetField(), "3");
+
+    await user.press(screen.getByRole("button", { name: "Increase offset" }));
+
+    expect(getOffsetField()).toHaveDisplayValue("+3.1");
+  });
+
+  it("takes a typed value when the keyboard is hidden without a blur", async () => {
+    await renderApp({ url: "/settings", levelDb: 62 });
+    fireEvent.changeText(getOffsetField(), "3");
+
+    act(() => DeviceEventEmitter.emit("keyboardDidHide"));
+    await advanceTime(0.3);
+
+    expect(screen.getByText("Reads 65.0 dB(A) now")).toBeOnTheScreen();
+  });
+
   it("survives a restart", async () => {
     const { services } = await renderApp({ url: "/settings" });
     typeOffset("-4,5");
@@ -83,7 +104,7 @@ it("names the chosen time weighting on the Meter", async () => {
   const { user } = await renderApp({ url: "/settings" });
 
   await user.press(screen.getByRole("radio", { name: "Slow" }));
-  await user.press(screen.getByRole("tab", { name: "Meter" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
 
   expect(screen.getByText("dB(A) · Slow · approximate")).toBeOnTheScreen();
 });

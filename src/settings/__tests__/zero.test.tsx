@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/shell/TabBar";
 import { createHandheldMotion, createRestMotion, createSineMotion, type MotionSignal } from "@dev/fakes/motionSignals";
 import { advanceTime, renderApp } from "@dev/testing/renderApp";
 import { startTestSession } from "@dev/testing/startTestSession";
@@ -31,7 +32,7 @@ it("acceptance 10: after Measure zero, a phone flat on a table reads under 0.02 
 
   await user.press(screen.getByRole("button", { name: "Measure zero" }));
   await advanceTime(6.5);
-  await user.press(screen.getByRole("tab", { name: "Meter" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
   await advanceTime(4);
 
   expect(getShownVibration()).toBeLessThan(0.02);
@@ -43,7 +44,7 @@ it("reads the sensor's noise again after Clear", async () => {
   await advanceTime(6.5);
 
   await user.press(screen.getByRole("button", { name: "Clear" }));
-  await user.press(screen.getByRole("tab", { name: "Meter" }));
+  await user.press(screen.getByRole(TAB_ROLE, { name: "Meter" }));
   await advanceTime(4);
 
   expect(getShownVibration()).toBeCloseTo(NOISE_RMS * Math.sqrt(3), 2);
@@ -64,7 +65,7 @@ it.each([
 
 it.each([
   ["button", "Cancel"],
-  ["tab", "History"],
+  [TAB_ROLE, "History"],
 ])("stops the accelerometer of a zero in Sound mode on the %s %s", async (role, name) => {
   const { user, services } = await renderSettings(createRestMotion(NOISE_RMS), "sound");
   await user.press(screen.getByRole("button", { name: "Measure zero" }));

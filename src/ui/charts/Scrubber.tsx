@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { type GestureResponderEvent, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { clampValue } from "@/series/numbers";
 import { layout } from "../layout";
@@ -17,8 +17,14 @@ interface ScrubberProps {
 /** A chart's touch surface, divided into `itemCount` equal columns. */
 export function Scrubber({ label, itemCount, onScrub, style, children }: ScrubberProps) {
   const [size, handleLayout] = useLayoutSize();
-  const handleTouch = ({ nativeEvent }: GestureResponderEvent) => {
-    if (size) onScrub(clampValue(Math.floor((nativeEvent.locationX / size.width) * itemCount), 0, itemCount - 1));
+  const leftEdgeX = useRef(0);
+  const selectAt = (offsetX: number) => {
+    if (size) onScrub(clampValue(Math.floor((offsetX / size.width) * itemCount), 0, itemCount - 1));
+  };
+  // During a move, Android gives `locationX` relative to whichever view is under the finger.
+  const handleGrant = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
+    leftEdgeX.current = pageX - locationX;
+    selectAt(locationX);
   };
   return (
     <View
@@ -27,8 +33,8 @@ export function Scrubber({ label, itemCount, onScrub, style, children }: Scrubbe
       aria-label={label}
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      onResponderGrant={handleGrant}
+      onResponderMove={({ nativeEvent }) => selectAt(nativeEvent.pageX - leftEdgeX.current)}
       onResponderRelease={() => onScrub(null)}
       onResponderTerminate={() => onScrub(null)}
       style={style}
