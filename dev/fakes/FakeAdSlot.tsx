@@ -3,12 +3,9 @@ import { StyleSheet, View } from "react-native";
 import type { AdSlot } from "@/services/types";
 
 export class FakeAdSlot implements AdSlot {
-  isShown = false;
-
   constructor(public behavior: "banner" | "empty" | "offline" | "slow") {}
 
   show(): Promise<ReactNode> {
-    this.isShown = true;
     switch (this.behavior) {
       case "banner":
         return Promise.resolve(<View testID="ad-banner" style={styles.banner} />);
@@ -21,9 +18,7 @@ export class FakeAdSlot implements AdSlot {
     }
   }
 
-  hide(): void {
-    this.isShown = false;
-  }
+  hide = (): void => undefined;
 }
 
 const styles = StyleSheet.create({ banner: { height: 50, backgroundColor: "#B8B8B8" } });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "@/services/types";
 
-export type StorageMethod = keyof KeyValueStorage;
+type StorageMethod = keyof KeyValueStorage;
 
 /** The size of Android's cursor window: a larger value is written, but cannot be read. */
 const MAX_READABLE_LENGTH = 2 * 1024 * 1024;

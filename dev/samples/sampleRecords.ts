@@ -8,7 +8,7 @@ import type { Clock } from "@/time/clock";
 import { createTimestamp, getSecondOfDay } from "@/time/timestamp";
 import { getFootstepRiseDb, getSwell } from "../fakes/soundSignals";
 
-export interface SampleOptions extends Partial<Annotation> {
+interface SampleOptions extends Partial<Annotation> {
   id: string;
   endMs: number;
   durationSec?: number;

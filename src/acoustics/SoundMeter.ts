@@ -4,7 +4,7 @@ import { BLOCK_LENGTH, WeightedChannel } from "./WeightedChannel";
 
 const FRAME_SEC = 0.1;
 
-export interface SoundMeterOptions {
+interface SoundMeterOptions {
   sampleRate: number;
   /** The level of 0 dBFS: the microphone's baseline plus the calibration offset. */
   referenceDb: number;

@@ -12,7 +12,7 @@ const SLOW_TIME_CONSTANT_SEC = 1;
 /** −0.2 dBFS. A resampled or 16-bit stream clips slightly below 1. */
 const CLIPPING_AMPLITUDE = 0.98;
 
-export interface ChannelFrame extends WeightedLevels {
+interface ChannelFrame extends WeightedLevels {
   /** True if an input sample reached full scale. */
   isClipped: boolean;
 }

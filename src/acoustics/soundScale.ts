@@ -1,7 +1,7 @@
 import { getBand, type LevelBand } from "@/series/levelBand";
 import { clampValue, roundTo } from "@/series/numbers";
 
-export const MIN_DISPLAY_DB = 20;
+const MIN_DISPLAY_DB = 20;
 export const MAX_DISPLAY_DB = 130;
 const MIN_RELIABLE_DB = 30;
 const MAX_RELIABLE_DB = 110;
@@ -19,7 +19,7 @@ const COMPARISONS = [
   { minDb: 30, labelKey: "whisper" },
 ] as const;
 
-export type ComparisonKey = (typeof COMPARISONS)[number]["labelKey"] | "belowWhisper";
+type ComparisonKey = (typeof COMPARISONS)[number]["labelKey"] | "belowWhisper";
 
 /** Returns the level as it is shown and stored: within 20–130 dB and rounded to 0.1 dB. */
 export function getDisplayLevel(levelDb: number): number {

@@ -20,7 +20,7 @@ const CHARACTERS = [
   { minHz: 50, key: "deepHum" },
 ] as const;
 
-export type SoundCharacterKey = (typeof CHARACTERS)[number]["key"] | "rumble";
+type SoundCharacterKey = (typeof CHARACTERS)[number]["key"] | "rumble";
 
 /** Returns the key of a plain description of sound at `frequencyHz`. */
 export function getSoundCharacterKey(frequencyHz: number): SoundCharacterKey {

@@ -11,7 +11,7 @@ export interface PcmBuffer {
 }
 
 /** One time-weighted detector over one frame. */
-export interface DetectorLevels {
+interface DetectorLevels {
   /** The level at the end of the frame. */
   levelDb: number;
   maxDb: number;

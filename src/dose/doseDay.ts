@@ -2,7 +2,7 @@ import { type DateKey, SECONDS_PER_HOUR, type Timestamp } from "@/time/timestamp
 import { getPermittedSec, NOISE_STANDARDS, type StandardName } from "./noiseStandards";
 
 /** The quantities that add up over a day. */
-export interface DoseTotals {
+interface DoseTotals {
   /** Fractions of the daily limit. */
   nioshDose: number;
   oshaDose: number;

@@ -4,7 +4,7 @@ import { SECONDS_PER_HOUR } from "@/time/timestamp";
 export const STANDARD_NAMES = ["NIOSH", "OSHA"] as const;
 export type StandardName = (typeof STANDARD_NAMES)[number];
 
-export interface NoiseStandard {
+interface NoiseStandard {
   /** The level permitted for 8 hours. */
   criterionDba: number;
   /** The increase that halves the permitted time. */

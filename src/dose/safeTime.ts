@@ -7,7 +7,7 @@ const MIN_UNCOUNTED_GAP_SEC = 5 * 60;
 /** How long the previous day's exposure stays relevant after it was last measured. */
 const CARRY_OVER_SEC = 8 * SECONDS_PER_HOUR;
 
-export type SafeTime =
+type SafeTime =
   | { kind: "limitReached" }
   | { kind: "unlimited" }
   /** Harmful by NIOSH's criterion, although OSHA counts no dose. */

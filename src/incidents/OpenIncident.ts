@@ -6,7 +6,7 @@ import { VibrationAccumulator, type VibrationStatistics } from "@/vibration/Vibr
 import { LoudestGraph } from "./LoudestGraph";
 
 export const WATCHED_WEIGHTINGS = ["A", "C"] as const;
-export type WatchedWeighting = (typeof WATCHED_WEIGHTINGS)[number];
+type WatchedWeighting = (typeof WATCHED_WEIGHTINGS)[number];
 export type Trigger = WatchedWeighting | "vibration";
 
 /** Each trigger's background, in dB or m/s²; null while it is being learned. */

@@ -20,7 +20,7 @@ const TICK_MS = 1000;
 /** An incident in progress is written this often, so that a flat battery costs it at most a minute. */
 const TICKS_PER_CHECKPOINT = 60;
 
-export type MonitorStatus =
+type MonitorStatus =
   | { kind: "learning"; progress: number }
   /** In dB(A), or in m/s² when only vibration is monitored. */
   | { kind: "watching"; value: number; threshold: number }

@@ -3,7 +3,7 @@ export const LEVEL_BANDS = ["quiet", "moderate", "loud", "harmful", "dangerous"]
 export type LevelBand = (typeof LEVEL_BANDS)[number];
 
 /** The lowest value of each band above `quiet`. */
-export type BandThresholds = readonly [moderate: number, loud: number, harmful: number, dangerous: number];
+type BandThresholds = readonly [moderate: number, loud: number, harmful: number, dangerous: number];
 
 export function getBand(value: number, thresholds: BandThresholds): LevelBand {
   return LEVEL_BANDS[thresholds.filter((threshold) => value >= threshold).length] ?? "dangerous";

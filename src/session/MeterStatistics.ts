@@ -20,7 +20,7 @@ export class MeterStatistics {
   private endMs = 0;
 
   constructor(
-    readonly settings: Pick<Settings, "freqWeighting" | "timeWeighting" | "calibrationOffset">,
+    private readonly settings: Pick<Settings, "freqWeighting" | "timeWeighting" | "calibrationOffset">,
     private readonly services: Pick<Services, "clock" | "createId" | "microphone">,
   ) {
     this.sound = new SoundAccumulator(settings.freqWeighting, settings.timeWeighting);

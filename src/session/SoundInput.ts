@@ -8,7 +8,7 @@ import { Observable } from "./Observable";
 export type SensorStatus = "idle" | "starting" | "running" | "unavailable";
 export type SoundInputStatus = SensorStatus | "permissionRequired" | "denied";
 
-export interface SoundSubscriber {
+interface SoundSubscriber {
   /** The weightings that its frames must contain besides A. */
   weightings?: readonly FrequencyWeighting[];
   /** `pcm` is overwritten after the call. */

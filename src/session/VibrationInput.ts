@@ -7,7 +7,7 @@ import type { SensorStatus } from "./SoundInput";
 
 const STALL_CHECK_INTERVAL_MS = 2000;
 
-export interface VibrationSubscriber {
+interface VibrationSubscriber {
   /** Receives each frame at once; `onJolt` reports afterwards that a tap spoiled it. */
   onFrame?: (frame: VibrationFrame) => void;
   onJolt?: () => void;

@@ -16,7 +16,7 @@ export interface LiveSound {
 }
 
 /** `off`: the mode does not use the sensor. */
-export type SensorState<Reading, Blocker = never> =
+type SensorState<Reading, Blocker = never> =
   | { kind: "off" | "starting" | "unavailable" | Blocker; reading?: undefined }
   | { kind: "paused"; reading?: Reading }
   | { kind: "measuring"; reading: Reading };

@@ -5,7 +5,7 @@ import { sumSpans } from "@/vibration/rms";
 import { estimateSelfNoise, ZERO_DURATION_SEC } from "@/vibration/selfNoise";
 import type { Vector3, VibrationFrame } from "@/vibration/types";
 
-export type ZeroError = "handheld" | "vibrating" | "interrupted";
+type ZeroError = "handheld" | "vibrating" | "interrupted";
 
 export type ZeroState =
   { kind: "measuring"; progress: number } | { kind: "failed"; error: ZeroError } | { kind: "done"; selfNoise: Vector3 };

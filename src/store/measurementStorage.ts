@@ -4,7 +4,7 @@ import { type Measurement, measurementSchema } from "./measurementSchema";
 import { parseJson } from "./parseJson";
 import type { StoreServices } from "./thunk";
 
-export type Collection = "records" | "drafts";
+type Collection = "records" | "drafts";
 
 const READ_BATCH_SIZE = 100;
 

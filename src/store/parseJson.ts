@@ -1,6 +1,6 @@
 import type * as z from "zod/mini";
 
-export type ParseResult<Value> = { success: true; data: Value } | { success: false; error: unknown };
+type ParseResult<Value> = { success: true; data: Value } | { success: false; error: unknown };
 
 /** Parses and validates stored text. Invalid JSON and an invalid value are both reported in the result. */
 export function parseJson<Value>(schema: z.ZodMiniType<Value>, text: string): ParseResult<Value> {

@@ -20,12 +20,12 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   /** The actions, which stay visible above the keyboard. */
-  footer?: ReactNode;
+  footer: ReactNode;
   /** Called by a tap outside, a drag down and a screen reader's escape gesture. Default: go back. */
   onDismiss?: () => void;
   /** Set when `children` is a list that scrolls by itself. */
   hasList?: boolean;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** A bottom sheet that fills a transparent route or modal. */
@@ -78,7 +78,7 @@ export function Sheet({ title, subtitle, footer, onDismiss = goBack, hasList, ch
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <View style={styles.footer}>{footer}</View>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

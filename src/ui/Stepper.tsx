@@ -6,15 +6,15 @@ import { SPACING } from "./tokens";
 interface StepperProps {
   decreaseLabel: string;
   increaseLabel: string;
-  canDecrease?: boolean;
-  canIncrease?: boolean;
+  canDecrease: boolean;
+  canIncrease: boolean;
   onStep: (direction: -1 | 1) => void;
   /** The current value. */
   children: ReactNode;
 }
 
 export function Stepper(props: StepperProps) {
-  const { decreaseLabel, increaseLabel, canDecrease = true, canIncrease = true, onStep, children } = props;
+  const { decreaseLabel, increaseLabel, canDecrease, canIncrease, onStep, children } = props;
   return (
     <View style={styles.stepper}>
       <IconButton icon="minus" label={decreaseLabel} disabled={!canDecrease} onPress={() => onStep(-1)} />

@@ -10,7 +10,7 @@ import {
   type ColorScheme,
 } from "./tokens";
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   bands: Record<BandName, BandColors>;

@@ -13,7 +13,7 @@ const UNSTEADY_SEC = 1;
 const MIN_SAMPLE_RATE_HZ = 20;
 const SAMPLE_RATE_WINDOW_SEC = 5;
 
-export interface VibrationMeterOptions {
+interface VibrationMeterOptions {
   /** RMS noise of each axis in m/s². */
   selfNoise: Vector3;
   onFrame: (frame: VibrationFrame) => void;

@@ -13,7 +13,7 @@ import { createStylesheet } from "./stylesheet";
 
 const ROWS_PER_BATCH = 5 * ROWS_PER_TABLE;
 
-export interface DiaryOptions {
+interface DiaryOptions {
   localizer: Localizer;
   records: readonly Measurement[];
   period: Period;
