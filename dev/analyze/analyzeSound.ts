@@ -6,7 +6,7 @@ import { NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
 import { FREQUENCY_WEIGHTINGS, type FrequencyWeighting, type PcmBuffer, type SoundFrame } from "@/acoustics/types";
 import { DEFAULT_MARGIN_DB, IncidentDetector } from "@/incidents/IncidentDetector";
 import { convertDbToPower, convertPowerToDb } from "@/series/numbers";
-import { MS_PER_SECOND } from "@/time/timestamp";
+import { MS_PER_SECOND } from "@/time/units";
 
 /** The measuring code works in dB SPL. The file is measured with this baseline, which the report subtracts again. */
 const BASELINE_DB = 150;

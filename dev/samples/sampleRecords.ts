@@ -6,6 +6,7 @@ import { createMeasurement } from "@/store/createMeasurement";
 import type { Annotation, Measurement } from "@/store/measurementSchema";
 import type { Clock } from "@/time/clock";
 import { createTimestamp, getSecondOfDay } from "@/time/timestamp";
+import { HOURS_PER_DAY, MS_PER_HOUR } from "@/time/units";
 import { getFootstepRiseDb, getSwell } from "../fakes/soundSignals";
 
 interface SampleOptions extends Partial<Annotation> {
@@ -76,7 +77,7 @@ export function createSampleRecord(clock: Clock, options: SampleOptions): Measur
 export function getPastEpochMs(clock: Clock, dayCount: number, hour: number): number {
   const nowMs = clock.getEpochMs();
   const midnightMs = nowMs - getSecondOfDay(createTimestamp(clock, nowMs)) * 1000;
-  return Math.round(midnightMs + (hour - 24 * dayCount) * 3_600_000);
+  return Math.round(midnightMs + (hour - HOURS_PER_DAY * dayCount) * MS_PER_HOUR);
 }
 
 const LONG_NOTE =

@@ -5,6 +5,7 @@ const MIN_DISPLAY_DB = 20;
 export const MAX_DISPLAY_DB = 130;
 const MIN_RELIABLE_DB = 30;
 const MAX_RELIABLE_DB = 110;
+const BAND_THRESHOLDS_DB = [55, 70, 85, 100] as const;
 
 /** Loudest first. */
 const COMPARISONS = [
@@ -27,7 +28,7 @@ export function getDisplayLevel(levelDb: number): number {
 }
 
 export function getSoundBand(levelDb: number): LevelBand {
-  return getBand(getDisplayLevel(levelDb), [55, 70, 85, 100]);
+  return getBand(getDisplayLevel(levelDb), BAND_THRESHOLDS_DB);
 }
 
 export function getComparisonKey(levelDb: number): ComparisonKey {

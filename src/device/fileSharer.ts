@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync, type SharingOptions } from "expo-sharing";
 import type { FileSharer, FileType, SharedFileName } from "@/services/types";
 import type { Clock } from "@/time/clock";
+import { MS_PER_HOUR } from "@/time/units";
 
 const SHARING_OPTIONS: Record<FileType, SharingOptions> = {
   png: { mimeType: "image/png", UTI: "public.png" },
@@ -10,7 +11,7 @@ const SHARING_OPTIONS: Record<FileType, SharingOptions> = {
 };
 
 /** On Android the receiving app may read the file long after the share sheet has closed. */
-const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
+const EXPORT_RETENTION_MS = 24 * MS_PER_HOUR;
 
 function deleteExpiredExports(directory: Directory, nowMs: number): void {
   for (const entry of directory.list()) {

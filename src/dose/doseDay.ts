@@ -1,4 +1,5 @@
-import { type DateKey, SECONDS_PER_HOUR, type Timestamp } from "@/time/timestamp";
+import type { DateKey, Timestamp } from "@/time/timestamp";
+import { SECONDS_PER_HOUR } from "@/time/units";
 import { getPermittedSec, NOISE_STANDARDS, type StandardName } from "./noiseStandards";
 
 /** The quantities that add up over a day. */

@@ -1,5 +1,5 @@
 import { roundTo } from "@/series/numbers";
-import { SECONDS_PER_HOUR } from "@/time/timestamp";
+import { SECONDS_PER_HOUR } from "@/time/units";
 
 export const STANDARD_NAMES = ["NIOSH", "OSHA"] as const;
 export type StandardName = (typeof STANDARD_NAMES)[number];

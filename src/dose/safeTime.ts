@@ -1,9 +1,10 @@
 import { roundTo } from "@/series/numbers";
-import { getEpochMs, getSecondOfDay, MS_PER_SECOND, SECONDS_PER_HOUR, type Timestamp } from "@/time/timestamp";
+import { getEpochMs, getSecondOfDay, type Timestamp } from "@/time/timestamp";
+import { MS_PER_SECOND, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from "@/time/units";
 import { type DoseDay, getNoiseDose } from "./doseDay";
 import { getPermittedSec, isDoseAccruing, NOISE_STANDARDS, type StandardName } from "./noiseStandards";
 
-const MIN_UNCOUNTED_GAP_SEC = 5 * 60;
+const MIN_UNCOUNTED_GAP_SEC = 5 * SECONDS_PER_MINUTE;
 /** How long the previous day's exposure stays relevant after it was last measured. */
 const CARRY_OVER_SEC = 8 * SECONDS_PER_HOUR;
 

@@ -1,4 +1,4 @@
-import { SECONDS_PER_HOUR } from "@/time/timestamp";
+import { SECONDS_PER_HOUR } from "@/time/units";
 import { REFERENCE_DURATION_HOURS } from "./noiseStandards";
 
 /** Whole-body A(8) values in m/s² of Directive 2002/44/EC, Article 3(2). */

@@ -6,7 +6,7 @@ import { countRecords, groupByStartHour } from "@/records/countRecords";
 import { useSetting } from "@/store/hooks";
 import type { Measurement } from "@/store/measurementSchema";
 import { isNightMinute } from "@/time/nightHours";
-import { MINUTES_PER_HOUR } from "@/time/timestamp";
+import { MINUTES_PER_HOUR } from "@/time/units";
 import { AxisLabels } from "@/ui/charts/AxisLabels";
 import { BarChartCard } from "@/ui/charts/BarChartCard";
 import { useTheme } from "@/ui/theme";

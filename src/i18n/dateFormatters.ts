@@ -1,4 +1,5 @@
-import { getUtcOffset, getWallClockDate, MS_PER_SECOND, SECONDS_PER_MINUTE, type Timestamp } from "@/time/timestamp";
+import { getUtcOffset, getWallClockDate, type Timestamp } from "@/time/timestamp";
+import { MS_PER_MINUTE } from "@/time/units";
 import { replaceNarrowSpaces } from "./numberFormatters";
 
 /**
@@ -33,7 +34,7 @@ export function createDateFormatters(locale: string, uses24HourClock: boolean | 
   return {
     formatTime,
     formatTimeWithSeconds: (timestamp: Timestamp) => formatPreciseTime(getWallClockDate(timestamp)),
-    formatMinuteOfDay: (minute: number) => formatClockTime(new Date(minute * SECONDS_PER_MINUTE * MS_PER_SECOND)),
+    formatMinuteOfDay: (minute: number) => formatClockTime(new Date(minute * MS_PER_MINUTE)),
     /** Gives one time if both fall in the same minute. */
     formatTimeRange: (start: Timestamp, end: Timestamp) => [...new Set([start, end].map(formatTime))].join("–"),
     formatWeekday: createLocalFormatter({ weekday: "short" }),

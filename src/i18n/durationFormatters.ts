@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { DURATION_TOLERANCE_SEC } from "@/series/duration";
-import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from "@/time/timestamp";
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from "@/time/units";
 
 function splitDuration(durationSec: number) {
   const wholeSec = Math.floor(durationSec + DURATION_TOLERANCE_SEC);

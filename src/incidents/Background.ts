@@ -1,9 +1,10 @@
 import { hasReached } from "@/series/duration";
 import { LevelHistogram } from "@/series/LevelHistogram";
 import { RollingMean } from "@/series/RollingMean";
+import { SECONDS_PER_MINUTE } from "@/time/units";
 
 export const LEARNING_SEC = 30;
-const WINDOW_SEC = 5 * 60;
+const WINDOW_SEC = 5 * SECONDS_PER_MINUTE;
 /** The L90 of 5 min barely moves in a second, and finding it scans the histogram. */
 const UPDATE_INTERVAL_SEC = 1;
 

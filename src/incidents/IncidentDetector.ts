@@ -1,7 +1,7 @@
 import { getWeightedLevels } from "@/acoustics/SoundAccumulator";
 import type { SoundFrame } from "@/acoustics/types";
 import { hasReached } from "@/series/duration";
-import { MS_PER_SECOND } from "@/time/timestamp";
+import { MS_PER_SECOND } from "@/time/units";
 import type { VibrationReading } from "@/vibration/types";
 import { SoundBackground, VibrationBackground } from "./Background";
 import { type Backgrounds, type Incident, OpenIncident, type Trigger, WATCHED_WEIGHTINGS } from "./OpenIncident";

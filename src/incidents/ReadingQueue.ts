@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from "@/time/timestamp";
+import { MS_PER_SECOND } from "@/time/units";
 
 /** Longer than the delay of a vibration reading, so that an incident it starts still finds the sound of that moment. */
 const HOLD_SEC = 2;

@@ -101,7 +101,7 @@ export function VibrationSummary({ isCompact }: { isCompact: boolean }) {
 
 const styles = StyleSheet.create({
   inline: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
-  compactSummary: { paddingTop: 4, paddingBottom: 6 },
+  compactSummary: { paddingTop: SPACING.xs, paddingBottom: 6 },
   sparkline: { width: "22%", height: 20 },
 });
 

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   container: { alignItems: "center", paddingHorizontal: SPACING.lg },
   pills: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACING.xs, maxWidth: "100%" },
   pill: { maxWidth: "100%", paddingHorizontal: SPACING.lg, paddingVertical: 7, borderRadius: RADII.field },
-  compactPill: { paddingHorizontal: SPACING.md, paddingVertical: 4 },
+  compactPill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   button: { maxWidth: "100%" },
   caveats: { marginTop: SPACING.xs },
 });

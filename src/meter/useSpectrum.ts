@@ -6,10 +6,11 @@ import { SpectrumAnalyzer } from "@/acoustics/SpectrumAnalyzer";
 import { NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
 import { clampValue, convertDbToPower, convertPowerToDb } from "@/series/numbers";
 import { useMeterValue, useSession } from "@/session/hooks";
+import { MS_PER_SECOND } from "@/time/units";
 import { getAxisFraction } from "@/ui/charts/axes";
 
 const SPECTRA_PER_SECOND = 5;
-const BAR_ANIMATION = { duration: 1000 / SPECTRA_PER_SECOND };
+const BAR_ANIMATION = { duration: MS_PER_SECOND / SPECTRA_PER_SECOND };
 /** The range from the floor to the top of the chart. The top follows the strongest band. */
 const RANGE_DB = 50;
 const MIN_TOP_DB = 55;

@@ -1,5 +1,5 @@
 import { sort } from "d3-array";
-import { MS_PER_SECOND } from "@/time/timestamp";
+import { MS_PER_SECOND } from "@/time/units";
 
 /** Longer than the pause in vibration readings after a tap, and than the jitter of buffer delivery. */
 const MIN_GAP_MS = 3000;

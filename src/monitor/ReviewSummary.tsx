@@ -3,7 +3,7 @@ import { useLocalizer } from "@/i18n/LocaleProvider";
 import { NO_VALUE } from "@/i18n/numberFormatters";
 import type { Measurement } from "@/store/measurementSchema";
 import type { MonitorRunSummary } from "@/store/monitorRunSchema";
-import { SECONDS_PER_MINUTE } from "@/time/timestamp";
+import { SECONDS_PER_MINUTE } from "@/time/units";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { StatisticRow } from "@/ui/StatisticRow";

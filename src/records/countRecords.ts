@@ -1,6 +1,7 @@
 import type { Measurement } from "@/store/measurementSchema";
-import { HOURS_PER_DAY, isAtNight, type NightHours } from "@/time/nightHours";
-import { getMinuteOfDay, MINUTES_PER_HOUR } from "@/time/timestamp";
+import { isAtNight, type NightHours } from "@/time/nightHours";
+import { getMinuteOfDay } from "@/time/timestamp";
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from "@/time/units";
 
 export interface RecordCount {
   total: number;

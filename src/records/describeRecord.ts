@@ -1,5 +1,6 @@
 import type { Localizer } from "@/i18n/createLocalizer";
 import { ACCELERATION_UNIT, getLevelUnit, joinParts } from "@/i18n/numberFormatters";
+import { GRAPH_DURATION_SEC } from "@/series/GraphBuffer";
 import type { Annotation, Measurement, SoundMeasurement, VibrationMeasurement } from "@/store/measurementSchema";
 import { createSoundSeries, createVibrationSeries, getSeriesDurationSec, type Series } from "@/ui/charts/series";
 import type { Statistic } from "@/ui/StatisticRow";
@@ -81,6 +82,10 @@ export function getMainSeries(localizer: Localizer, record: Measurement): Series
 /** Says which part of the measurement a graph shows. */
 export function describeGraphPeriod({ t, formatDuration }: Localizer, record: Measurement, series: Series): string {
   const durationSec = Math.min(getSeriesDurationSec(series), record.durationSec);
-  const duration = durationSec < 60 ? formatDuration(durationSec) : t("duration.seconds", { seconds: 60 });
+  // A full graph reads "60 s", which `formatDuration` would write as "1 min".
+  const duration =
+    durationSec < GRAPH_DURATION_SEC
+      ? formatDuration(durationSec)
+      : t("duration.seconds", { seconds: GRAPH_DURATION_SEC });
   return t(record.source === "monitor" ? "graph.loudest" : "graph.last", { duration });
 }

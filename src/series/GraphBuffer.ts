@@ -2,6 +2,7 @@ import { hasReached } from "./duration";
 
 export const GRAPH_POINT_SEC = 0.5;
 export const GRAPH_POINT_COUNT = 120;
+export const GRAPH_DURATION_SEC = GRAPH_POINT_COUNT * GRAPH_POINT_SEC;
 
 export interface Graph {
   /** Oldest first; each is the highest value of its 0.5 s. */

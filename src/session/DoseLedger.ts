@@ -11,17 +11,15 @@ import {
   setWriteFailed,
 } from "@/store/doseSlice";
 import { readDoseDay, writeDoseDay } from "@/store/doseStorage";
-import { HOURS_PER_DAY } from "@/time/nightHours";
 import {
   createTimestamp,
   type DateKey,
   getDateKey,
   getSecondOfDay,
   listDateKeys,
-  MS_PER_SECOND,
-  SECONDS_PER_HOUR,
   type Timestamp,
 } from "@/time/timestamp";
+import { HOURS_PER_DAY, MS_PER_SECOND, SECONDS_PER_HOUR } from "@/time/units";
 import { Timeout } from "./Timeout";
 
 export const DOSE_HISTORY_DAY_COUNT = 7;

@@ -5,6 +5,7 @@ import { hasReached } from "@/series/duration";
 import type { Services, Unsubscribe } from "@/services/types";
 import type { Measurement } from "@/store/measurementSchema";
 import type { Mode, Settings } from "@/store/settingsSchema";
+import { MS_PER_MINUTE } from "@/time/units";
 import type { LiveVibration } from "@/vibration/types";
 import { BandHold } from "./BandHold";
 import type { DoseRecorder } from "./DoseRecorder";
@@ -25,7 +26,7 @@ import type { VibrationInput } from "./VibrationInput";
 const PUBLISH_INTERVAL_SEC = 0.2;
 const OVERLOAD_HOLD_SEC = 1;
 /** After a longer break, measuring continues with new statistics. */
-const MAX_BREAK_MS = 5 * 60 * 1000;
+const MAX_BREAK_MS = 5 * MS_PER_MINUTE;
 
 export interface MeterConfiguration extends Pick<Settings, "freqWeighting" | "timeWeighting" | "calibrationOffset"> {
   mode: Mode;

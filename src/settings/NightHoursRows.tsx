@@ -1,6 +1,7 @@
 import { useLocalizer } from "@/i18n/LocaleProvider";
 import { useSetting } from "@/store/hooks";
-import { MINUTES_PER_DAY, type NightHours } from "@/time/nightHours";
+import type { NightHours } from "@/time/nightHours";
+import { MINUTES_PER_DAY } from "@/time/units";
 import { Divider } from "@/ui/Divider";
 import { FittedText } from "@/ui/FittedText";
 import { Stepper } from "@/ui/Stepper";

@@ -3,8 +3,7 @@ import { FREQUENCY_WEIGHTINGS, TIME_WEIGHTINGS } from "@/acoustics/types";
 import { STANDARD_NAMES } from "@/dose/noiseStandards";
 import { LANGUAGES } from "@/i18n/languages";
 import { DEFAULT_MARGIN_DB } from "@/incidents/IncidentDetector";
-import { MINUTES_PER_DAY } from "@/time/nightHours";
-import { MINUTES_PER_HOUR } from "@/time/timestamp";
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/time/units";
 import { MAX_SELF_NOISE } from "@/vibration/selfNoise";
 import { ZERO_VECTOR } from "@/vibration/vector";
 

@@ -1,8 +1,6 @@
-import { getEpochMs, getMinuteOfDay, MINUTES_PER_HOUR, MS_PER_SECOND, SECONDS_PER_MINUTE } from "./timestamp";
+import { getEpochMs, getMinuteOfDay } from "./timestamp";
 import type { Timestamp } from "./timestamp";
-
-export const HOURS_PER_DAY = 24;
-export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from "./units";
 
 /** Minutes after local midnight. The night includes its start and excludes its end. */
 export interface NightHours {
@@ -23,5 +21,5 @@ export function isAtNight(period: { startedAt: Timestamp; createdAt: Timestamp }
   const startMinute = getMinuteOfDay(period.startedAt);
   if (isNightMinute(startMinute, night) || isNightMinute(getMinuteOfDay(period.createdAt), night)) return true;
   const lengthMs = getEpochMs(period.createdAt) - getEpochMs(period.startedAt);
-  return lengthMs >= getMinutesUntil(startMinute, night.startMinute) * SECONDS_PER_MINUTE * MS_PER_SECOND;
+  return lengthMs >= getMinutesUntil(startMinute, night.startMinute) * MS_PER_MINUTE;
 }

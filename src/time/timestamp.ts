@@ -2,12 +2,8 @@ import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import { type Clock, MS_PER_MINUTE } from "./clock";
-
-export const MS_PER_SECOND = 1000;
-export const SECONDS_PER_MINUTE = 60;
-export const SECONDS_PER_HOUR = 3600;
-export const MINUTES_PER_HOUR = 60;
+import type { Clock } from "./clock";
+import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "./units";
 
 /** ISO 8601 local time with its UTC offset, such as `2027-01-10T23:41:05.120+01:00`. */
 export type Timestamp = string;

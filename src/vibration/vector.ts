@@ -1,3 +1,4 @@
+import { clampValue } from "@/series/numbers";
 import type { Vector3 } from "./types";
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
@@ -13,5 +14,5 @@ export function mapAxes(vector: Vector3, transform: (value: number) => number): 
 export function getAngleDegrees(first: Vector3, second: Vector3): number {
   const dotProduct = first.x * second.x + first.y * second.y + first.z * second.z;
   const cosine = dotProduct / (Math.hypot(first.x, first.y, first.z) * Math.hypot(second.x, second.y, second.z));
-  return (Math.acos(Math.max(-1, Math.min(1, cosine))) * 180) / Math.PI;
+  return (Math.acos(clampValue(cosine, -1, 1)) * 180) / Math.PI;
 }

@@ -4,6 +4,8 @@ import { roundTo } from "@/series/numbers";
 /** The reference acceleration of ISO 1683, in m/s². */
 const REFERENCE_ACCELERATION = 1e-6;
 const MIN_ACCELERATION = 0.001;
+/** In m/s². */
+const BAND_THRESHOLDS = [0.05, 0.315, 0.5, 1.15] as const;
 
 /** Returns the acceleration in m/s² as it is stored. */
 export function roundAcceleration(acceleration: number): number {
@@ -19,5 +21,5 @@ export function convertDbToAcceleration(levelDb: number): number {
 }
 
 export function getVibrationBand(rms: number): LevelBand {
-  return getBand(roundAcceleration(rms), [0.05, 0.315, 0.5, 1.15]);
+  return getBand(roundAcceleration(rms), BAND_THRESHOLDS);
 }

@@ -1,11 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { MS_PER_HOUR } from "@/time/units";
 import { createFileSharer } from "../fileSharer";
 
 // jest-expo replaces the native side of expo-file-system with the library's own in-memory implementation.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-
-const HOUR_MS = 60 * 60 * 1000;
 
 function createSharerAt(epochMs: number) {
   return createFileSharer({ getEpochMs: () => epochMs, getUtcOffsetMinutes: () => 0 });
@@ -77,7 +76,7 @@ it.each([
   await createSharerAt(0).shareText("old", { baseName: "old", type: "csv" });
   const oldFile = getSharedFile();
 
-  await createSharerAt(Number(oldFile.lastModified) + ageHours * HOUR_MS).shareText("new", {
+  await createSharerAt(Number(oldFile.lastModified) + ageHours * MS_PER_HOUR).shareText("new", {
     baseName: "new",
     type: "csv",
   });

@@ -6,7 +6,8 @@ import { countRecords, groupByStartHour } from "@/records/countRecords";
 import { formatRecordLevel } from "@/records/describeRecord";
 import type { Measurement, SoundMeasurement } from "@/store/measurementSchema";
 import type { NightHours } from "@/time/nightHours";
-import { countDays, type DateKey, getDateKey, listDateKeys, MINUTES_PER_HOUR } from "@/time/timestamp";
+import { countDays, type DateKey, getDateKey, listDateKeys } from "@/time/timestamp";
+import { MINUTES_PER_HOUR } from "@/time/units";
 import { renderBarChart, renderLegendItem } from "./barChart";
 import { DAY_FILL, NIGHT_FILL } from "./stylesheet";
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
+import { clampValue } from "@/series/numbers";
 import { DISABLED_OPACITY, MOTION, RADII } from "../tokens";
 
 /** An empty bar keeps a stub, which marks its column. */
 const MIN_FRACTION = 0.06;
 
 function Bar({ fraction, color, isDimmed }: { fraction: number; color: string; isDimmed: boolean }) {
-  const percent = Math.max(MIN_FRACTION, Math.min(1, fraction)) * 100;
+  const percent = clampValue(fraction, MIN_FRACTION, 1) * 100;
   const shownPercent = useDerivedValue(() => withTiming(percent, { duration: MOTION.controlMs }));
   const heightStyle = useAnimatedStyle(() => ({ height: `${shownPercent.get()}%` }));
   return <Animated.View style={[styles.bar, { backgroundColor: color }, isDimmed && styles.dimmed, heightStyle]} />;
