@@ -67,10 +67,9 @@ export function VibrationStatisticRow() {
 
 /** In Both, which has less room, it appears only once the action value matters. */
 export function ActionValueStatus({ isPaired }: { isPaired?: boolean }) {
-  const context = useStatusContext();
-  const text = describeActionValue(context);
-  if (text === null || (isPaired && text === context.localizer.t("meter.belowActionValue"))) return null;
-  return <Text variant="caption">{text}</Text>;
+  const description = describeActionValue(useStatusContext());
+  if (description === null || (isPaired && description.kind === "below")) return null;
+  return <Text variant="caption">{description.text}</Text>;
 }
 
 /** The vibration line of the panel in Both. */

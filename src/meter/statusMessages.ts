@@ -14,6 +14,11 @@ export interface StatusMessage {
   text: string;
 }
 
+interface ActionValueDescription {
+  kind: "below" | "approaching" | "reached";
+  text: string;
+}
+
 export interface StatusContext {
   localizer: Localizer;
   meter: Pick<MeterState, "sound" | "vibration">;
@@ -56,16 +61,15 @@ function getVibrationTimeMessage({ localizer, dose, meter }: StatusContext): Sta
 }
 
 /** Returns how today's vibration stands against the EU action value, or null without a reading that counts. */
-export function describeActionValue({ localizer, dose, meter }: StatusContext): string | null {
+export function describeActionValue({ localizer, dose, meter }: StatusContext): ActionValueDescription | null {
   const { t, formatMinutes } = localizer;
   const { kind, reading } = meter.vibration;
   const { vibA8Sum } = getDoseDay(dose, dose.today);
-  if (getA8(vibA8Sum) >= EU_ACTION_VALUE) return t("meter.actionValueReached");
+  if (getA8(vibA8Sum) >= EU_ACTION_VALUE) return { kind: "reached", text: t("meter.actionValueReached") };
   if (kind !== "measuring" || reading.isHandheld) return null;
-  if (roundAcceleration(reading.rms) < EU_ACTION_VALUE) return t("meter.belowActionValue");
-  return t("meter.untilActionValue", {
-    duration: formatMinutes(getSecUntilA8(EU_ACTION_VALUE, vibA8Sum, reading.rms)),
-  });
+  if (roundAcceleration(reading.rms) < EU_ACTION_VALUE) return { kind: "below", text: t("meter.belowActionValue") };
+  const duration = formatMinutes(getSecUntilA8(EU_ACTION_VALUE, vibA8Sum, reading.rms));
+  return { kind: "approaching", text: t("meter.untilActionValue", { duration }) };
 }
 
 function getVibrationMessages(context: StatusContext): (StatusMessage | null)[] {

@@ -179,7 +179,7 @@ describe("vibration", () => {
   ])("at %d m/s² with Σa²t of %d describes the action value as: %s", async (rms, vibA8Sum, expected) => {
     const running = await measureMotion(createSineMotion(rms, 20), vibA8Sum);
 
-    expect(describeActionValue(getStatusContext(running))).toBe(expected);
+    expect(describeActionValue(getStatusContext(running))?.text).toBe(expected);
   });
 
   it("asks to hold still in Both while the phone is handheld", async () => {

@@ -60,6 +60,23 @@ it("shows the time until the EU action value in Both", async () => {
   expect(screen.getByText(/^EU action value in (1 h 59 min|2 h)/)).toBeOnTheScreen();
 });
 
+it.each([
+  ["vibration", 1],
+  ["both", 0],
+] as const)(
+  "in mode %s says %i times that a weak vibration is below the EU action value",
+  async (lastMode, expectedCount) => {
+    await renderApp({
+      settings: { lastMode },
+      prepare: ({ accelerometer }) => (accelerometer.signal = createSineMotion(0.2)),
+    });
+
+    await advanceTime(4);
+
+    expect(screen.queryAllByText("Below the EU action value")).toHaveLength(expectedCount);
+  },
+);
+
 it("opens in the last mode", async () => {
   const { services, user } = await renderApp();
   await user.press(screen.getByRole("radio", { name: "Both" }));
