@@ -1,6 +1,7 @@
 import { getWeightedLevels, SoundAccumulator, type SoundStatistics } from "@/acoustics/SoundAccumulator";
 import type { SoundFrame } from "@/acoustics/types";
 import { convertDbToPower } from "@/series/numbers";
+import type { SensorResult } from "@/series/sensorResult";
 import type { VibrationReading } from "@/vibration/types";
 import { VibrationAccumulator, type VibrationStatistics } from "@/vibration/VibrationAccumulator";
 import { LoudestGraph } from "./LoudestGraph";
@@ -18,8 +19,8 @@ export interface Incident {
   /** C if C exceeded its threshold and A did not. */
   freqWeighting: WatchedWeighting;
   /** `graph` is the loudest 60 s, and `background` the value before the incident. */
-  sound: { statistics: SoundStatistics; graph: readonly number[]; background: number | null } | null;
-  vibration: { statistics: VibrationStatistics; graph: readonly number[]; background: number | null } | null;
+  sound: SensorResult<SoundStatistics> | null;
+  vibration: SensorResult<VibrationStatistics> | null;
 }
 
 const createSoundTrack = (weighting: WatchedWeighting) => ({

@@ -5,6 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reani
 import { getSoundCharacterKey, NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
 import { useLocalizer } from "@/i18n/LocaleProvider";
 import { getLevelUnit, joinParts } from "@/i18n/numberFormatters";
+import { LabelBacking } from "@/ui/charts/LabelBacking";
 import { Scrubber } from "@/ui/charts/Scrubber";
 import { FittedText } from "@/ui/FittedText";
 import { layout } from "@/ui/layout";
@@ -94,11 +95,11 @@ export function LiveSpectrum() {
                 { left: `${((NOMINAL_FREQUENCIES_HZ.indexOf(bandHz) + 0.5) / BAND_COUNT) * 100}%` },
               ]}
             >
-              <View style={[styles.label, { backgroundColor: band.gradientBottom }]}>
+              <LabelBacking band={band}>
                 <Text variant="axis" color={band.text} allowFontScaling={false}>
                   {formatFrequency(bandHz)}
                 </Text>
-              </View>
+              </LabelBacking>
             </View>
           ))}
         </View>
@@ -120,5 +121,4 @@ const styles = StyleSheet.create({
     marginLeft: -LABEL_WIDTH / 2,
     alignItems: "center",
   },
-  label: { paddingHorizontal: 6, borderRadius: RADII.pill },
 });

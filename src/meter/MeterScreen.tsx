@@ -30,6 +30,7 @@ export function MeterScreen() {
   const [isSpectrumChosen, setIsSpectrumChosen] = useState(false);
   if (blocker === "permissionRequired") return <PermissionScreen />;
 
+  const mainSensor = sensors === "vibration" ? "vibration" : "sound";
   const hasSpectrum = sensors !== "vibration" && blocker !== "denied";
   const isSpectrumShown = hasSpectrum && isSpectrumChosen;
   return (
@@ -49,14 +50,10 @@ export function MeterScreen() {
         ) : (
           <>
             <Readout sensors={sensors} />
-            <Headline sensor={sensors === "vibration" ? "vibration" : "sound"} />
+            <Headline sensor={mainSensor} />
             <StatusPills />
             <View style={styles.spacer} />
-            {isSpectrumShown ? (
-              <LiveSpectrum />
-            ) : (
-              <LiveGraph sensor={sensors === "vibration" ? "vibration" : "sound"} />
-            )}
+            {isSpectrumShown ? <LiveSpectrum /> : <LiveGraph sensor={mainSensor} />}
           </>
         )}
         <View style={[styles.footer, { paddingBottom: tabBarInset }]}>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/ServicesContext";
 import { useAsyncAction } from "@/services/useAsyncAction";
 import { useMeterValue, useSession } from "@/session/hooks";
+import type { Mode } from "@/store/settingsSchema";
 import { useTheme } from "@/ui/theme";
 import { useToast } from "@/ui/Toast";
 import type { BandColors, BandName } from "@/ui/tokens";
@@ -15,7 +16,7 @@ export function useBandColors(): BandColors {
 }
 
 /** Returns the sensors to lay the screen out for. With the microphone off, Both is laid out as Vibration. */
-export function useShownSensors(): "sound" | "vibration" | "both" {
+export function useShownSensors(): Mode {
   return useMeterValue(({ sound, vibration }) => {
     if (vibration.kind === "off") return "sound";
     return sound.kind === "off" || sound.kind === "denied" ? "vibration" : "both";

@@ -6,10 +6,11 @@ import { GRAPH_POINT_SEC } from "@/series/GraphBuffer";
 import type { Measurement } from "@/store/measurementSchema";
 import { AreaShape } from "@/ui/charts/AreaShape";
 import { AxisGrid } from "@/ui/charts/AxisGrid";
+import { LabelBacking } from "@/ui/charts/LabelBacking";
 import { Scrubber } from "@/ui/charts/Scrubber";
 import { describeSeries, type Series } from "@/ui/charts/series";
 import { FittedText } from "@/ui/FittedText";
-import { type BandColors, RADII, SPACING } from "@/ui/tokens";
+import { type BandColors, SPACING } from "@/ui/tokens";
 import { describeGraphPeriod } from "./describeRecord";
 
 interface RecordGraphProps {
@@ -26,7 +27,6 @@ export function RecordGraph({ record, series, band, height }: RecordGraphProps) 
   const { points, axis, unit, formatValue } = series;
   const selectedValue = selectedIndex === null ? undefined : points[selectedIndex];
   const isSelected = selectedIndex !== null && selectedValue !== undefined;
-  const labelStyle = [styles.label, { backgroundColor: band.gradientBottom }];
 
   return (
     <View>
@@ -46,24 +46,24 @@ export function RecordGraph({ record, series, band, height }: RecordGraphProps) 
                 { left: `${(selectedIndex / Math.max(1, points.length - 1)) * 100}%`, backgroundColor: band.text },
               ]}
             />
-            <View style={[labelStyle, styles.selection]}>
+            <LabelBacking band={band} style={styles.selection}>
               <FittedText variant="control" color={band.text}>
                 {joinParts(
                   `${formatValue(selectedValue)} ${unit}`,
                   localizer.formatStopwatch(selectedIndex * GRAPH_POINT_SEC),
                 )}
               </FittedText>
-            </View>
+            </LabelBacking>
           </>
         )}
       </Scrubber>
       <View style={[styles.floor, { backgroundColor: band.graphFill }]}>
         {[describeGraphPeriod(localizer, record, series), unit].map((label) => (
-          <View key={label} style={labelStyle}>
+          <LabelBacking key={label} band={band}>
             <FittedText variant="axis" color={band.text}>
               {label}
             </FittedText>
-          </View>
+          </LabelBacking>
         ))}
       </View>
     </View>
@@ -82,5 +82,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: 10,
   },
-  label: { paddingHorizontal: 6, borderRadius: RADII.pill },
 });

@@ -2,15 +2,10 @@ import type { SoundStatistics } from "@/acoustics/SoundAccumulator";
 import { getDisplayLevel, getSoundBand } from "@/acoustics/soundScale";
 import { getWorseBand } from "@/series/levelBand";
 import { roundTo } from "@/series/numbers";
+import type { SensorResult } from "@/series/sensorResult";
 import type { VibrationStatistics } from "@/vibration/VibrationAccumulator";
 import { convertAccelerationToDb, getVibrationBand, roundAcceleration } from "@/vibration/vibrationScale";
 import { type Measurement, MEASUREMENT_SCHEMA_VERSION, NO_SOUND, NO_VIBRATION } from "./measurementSchema";
-
-interface SensorResult<Statistics> {
-  statistics: Statistics;
-  graph: readonly number[];
-  background: number | null;
-}
 
 export interface MeasurementInput extends Pick<
   Measurement,

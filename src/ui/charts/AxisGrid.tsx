@@ -2,9 +2,10 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { layout } from "../layout";
 import { Text } from "../Text";
-import { type BandColors, RADII, SPACING } from "../tokens";
+import { type BandColors, SPACING } from "../tokens";
 import { useLayoutSize } from "../useLayoutSize";
 import { type Axis, getAxisFraction } from "./axes";
+import { LabelBacking } from "./LabelBacking";
 
 const MIN_TICK_SPACING = 26;
 const LABEL_HEIGHT = 16;
@@ -15,7 +16,7 @@ interface AxisGridProps {
   formatTick: (tick: number) => string;
 }
 
-/** Dashed lines with their values, over a graph. The labels have a backing, since the graph can pass under them. */
+/** Dashed lines with their values, over a graph. */
 export function AxisGrid({ axis, band, formatTick }: AxisGridProps) {
   const [size, handleLayout] = useLayoutSize();
   const stride = size ? Math.ceil((MIN_TICK_SPACING * (axis.ticks.length + 0.5)) / Math.max(1, size.height)) : 1;
@@ -27,11 +28,11 @@ export function AxisGrid({ axis, band, formatTick }: AxisGridProps) {
           <Svg width="100%" height={2} style={styles.line}>
             <Line x1={0} x2="100%" y1={1} y2={1} stroke={band.text} strokeOpacity={0.22} strokeDasharray="2 5" />
           </Svg>
-          <View style={[styles.label, { backgroundColor: band.gradientBottom }]}>
+          <LabelBacking band={band} style={styles.label}>
             <Text variant="axis" color={band.text} allowFontScaling={false}>
               {formatTick(tick)}
             </Text>
-          </View>
+          </LabelBacking>
         </View>
       ))}
     </View>
@@ -46,7 +47,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     height: LABEL_HEIGHT,
     marginLeft: SPACING.md,
-    paddingHorizontal: 6,
-    borderRadius: RADII.pill,
   },
 });
