@@ -11,8 +11,8 @@ const SHEET_OPTIONS = {
   animation: "fade",
   contentStyle: { backgroundColor: "transparent" },
 } as const;
-const RISING_ROUTES = ["card", "monitor", "review"];
-const RISING_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
+const SLIDE_UP_ROUTES = ["card", "monitor", "review"];
+const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const;
 
 export default function RootLayout() {
   return (
@@ -20,8 +20,8 @@ export default function RootLayout() {
       <Stack.Screen name="(tabs)" />
       {/* A swipe back from anywhere would take over the finger on the graph. */}
       <Stack.Screen name="record/[id]" options={{ fullScreenGestureEnabled: false }} />
-      {RISING_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={RISING_OPTIONS} />
+      {SLIDE_UP_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={SLIDE_UP_OPTIONS} />
       ))}
       {SHEET_ROUTES.map((name) => (
         <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />

@@ -1,7 +1,7 @@
 import type { Vector3 } from "@/vibration/types";
 import { addVectors } from "@/vibration/vector";
 import { createRandom } from "./random";
-import { getFootstepRiseDb, getSwell } from "./soundSignals";
+import { getFootstepRiseDb, getFluctuation } from "./soundSignals";
 
 export const GRAVITY = 9.80665;
 
@@ -30,7 +30,7 @@ function createShaking(getRms: (timeSec: number) => number): MotionSignal {
 }
 
 export function createMachineMotion(rms: number): MotionSignal {
-  return createShaking((timeSec) => rms * (1 + 0.35 * getSwell(timeSec)));
+  return createShaking((timeSec) => rms * (1 + 0.35 * getFluctuation(timeSec)));
 }
 
 export function createFootstepsMotion(): MotionSignal {
@@ -40,7 +40,7 @@ export function createFootstepsMotion(): MotionSignal {
 /** A phone held at about 45°, with a tremor. */
 export function createHandheldMotion(): MotionSignal {
   return (timeSec) => {
-    const tilt = 0.8 + 0.06 * getSwell(2 * timeSec);
+    const tilt = 0.8 + 0.06 * getFluctuation(2 * timeSec);
     return { x: 0.25 * Math.sin(2 * Math.PI * 8 * timeSec), y: GRAVITY * Math.sin(tilt), z: GRAVITY * Math.cos(tilt) };
   };
 }

@@ -42,8 +42,8 @@ function createNoise(getLevelDb: (timeSec: number) => number): SoundSignal {
   };
 }
 
-/** An irregular swell from −1 to 1. */
-export function getSwell(timeSec: number): number {
+/** An irregular fluctuation from −1 to 1. */
+export function getFluctuation(timeSec: number): number {
   return 0.45 * sin(0.37 * timeSec) + 0.3 * sin(1.13 * timeSec + 1) + 0.25 * sin(2.9 * timeSec + 2);
 }
 
@@ -55,17 +55,19 @@ export function getFootstepRiseDb(timeSec: number): number {
 }
 
 export function createStreetSound(levelDb: number): SoundSignal {
-  return createNoise((timeSec) => levelDb + 3.5 * getSwell(timeSec));
+  return createNoise((timeSec) => levelDb + 3.5 * getFluctuation(timeSec));
 }
 
 export function createFootstepsSound(backgroundDb: number): SoundSignal {
-  return createNoise((timeSec) => backgroundDb + 1.5 * getSwell(timeSec) + getFootstepRiseDb(timeSec));
+  return createNoise((timeSec) => backgroundDb + 1.5 * getFluctuation(timeSec) + getFootstepRiseDb(timeSec));
 }
 
 /** A bedroom at 31 dB(A), with 20 s of footsteps at uneven intervals of a few minutes. */
 export function createNightSound(): SoundSignal {
   return createNoise((timeSec) => {
     const isWalking = (timeSec + 70 * sin(timeSec / 170)) % 240 > 220;
-    return 31 + getSwell(timeSec) + (isWalking ? getFootstepRiseDb(timeSec) * (0.9 + 0.3 * sin(timeSec / 100)) : 0);
+    return (
+      31 + getFluctuation(timeSec) + (isWalking ? getFootstepRiseDb(timeSec) * (0.9 + 0.3 * sin(timeSec / 100)) : 0)
+    );
   });
 }

@@ -7,7 +7,7 @@ import type { Annotation, Measurement } from "@/store/measurementSchema";
 import type { Clock } from "@/time/clock";
 import { createTimestamp, getSecondOfDay } from "@/time/timestamp";
 import { HOURS_PER_DAY, MS_PER_HOUR } from "@/time/units";
-import { getFootstepRiseDb, getSwell } from "../fakes/soundSignals";
+import { getFootstepRiseDb, getFluctuation } from "../fakes/soundSignals";
 
 interface SampleOptions extends Partial<Annotation> {
   id: string;
@@ -47,7 +47,8 @@ export function createSampleRecord(clock: Clock, options: SampleOptions): Measur
   const timesSec = range(pointCount).map((index) => ((endMs / 1000) % 977) + index * GRAPH_POINT_SEC);
   const levels = timesSec.map(
     (timeSec) =>
-      (levelDb ?? 0) + (options.hasFootsteps ? getSwell(timeSec) + getFootstepRiseDb(timeSec) : 4 * getSwell(timeSec)),
+      (levelDb ?? 0) +
+      (options.hasFootsteps ? getFluctuation(timeSec) + getFootstepRiseDb(timeSec) : 4 * getFluctuation(timeSec)),
   );
   const sound = summarizeLevels(levels, durationSec, options.isOverloaded ?? false);
 
@@ -66,7 +67,7 @@ export function createSampleRecord(clock: Clock, options: SampleOptions): Measur
         ? null
         : {
             statistics: { durationSec, rms, max: 1.4 * rms, peak: 3.1 * rms, background: 0.7 * rms },
-            graph: timesSec.map((timeSec) => rms * (1 + 0.4 * getSwell(timeSec))),
+            graph: timesSec.map((timeSec) => rms * (1 + 0.4 * getFluctuation(timeSec))),
             background: 0.7 * rms,
           },
   });

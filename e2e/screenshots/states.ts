@@ -12,7 +12,7 @@ const LONG_NOTE = "Heavy steps and dragged furniture above the bedroom, from one
   3,
 );
 
-const onMeter = (state: string, scenario: string, reachState?: ScreenState["reachState"]): ScreenState => ({
+const createMeterState = (state: string, scenario: string, reachState?: ScreenState["reachState"]): ScreenState => ({
   name: `meter-${state}`,
   url: `/?scenario=${scenario}`,
   reachState,
@@ -46,23 +46,25 @@ async function measureZero(page: Page, expectedText: RegExp): Promise<void> {
 const swipeRow = (page: Page) => swipeLeft(page, getControl(page, /Washing machine.*0:24/));
 
 export const STATES: ScreenState[] = [
-  onMeter("starting", "starting"),
-  ...["quiet", "moderate", "loud", "harmful", "dangerous"].map((band) => onMeter(band, band)),
-  onMeter("paused", "loud", pressAfterLeadIn("Pause")),
-  onMeter("limit-reached", "dangerous,limit-reached"),
-  onMeter("outside-reliable-range", "silent"),
-  onMeter("overloaded", "overloaded"),
-  onMeter("microphone-off", "microphone-off"),
-  onMeter("microphone-unavailable", "microphone-unavailable", (page) => expectText(page, "Microphone unavailable")),
-  onMeter("vibration", "washing-machine"),
-  onMeter("vibration-over-action-value", "tractor"),
-  onMeter("hold-still", "hand-held"),
-  onMeter("both", "loud,washing-machine,both"),
-  onMeter("both-microphone-off", "washing-machine,both,microphone-off"),
-  onMeter("no-accelerometer", "moderate,no-accelerometer"),
-  onMeter("ad-slot", "moderate,ad"),
-  onMeter("spectrum", "hum", pressAfterLeadIn("Show spectrum")),
-  onMeter("calibration-cleared", "quiet,other-phone"),
+  createMeterState("starting", "starting"),
+  ...["quiet", "moderate", "loud", "harmful", "dangerous"].map((band) => createMeterState(band, band)),
+  createMeterState("paused", "loud", pressAfterLeadIn("Pause")),
+  createMeterState("limit-reached", "dangerous,limit-reached"),
+  createMeterState("outside-reliable-range", "silent"),
+  createMeterState("overloaded", "overloaded"),
+  createMeterState("microphone-off", "microphone-off"),
+  createMeterState("microphone-unavailable", "microphone-unavailable", (page) =>
+    expectText(page, "Microphone unavailable"),
+  ),
+  createMeterState("vibration", "washing-machine"),
+  createMeterState("vibration-over-action-value", "tractor"),
+  createMeterState("hold-still", "hand-held"),
+  createMeterState("both", "loud,washing-machine,both"),
+  createMeterState("both-microphone-off", "washing-machine,both,microphone-off"),
+  createMeterState("no-accelerometer", "moderate,no-accelerometer"),
+  createMeterState("ad-slot", "moderate,ad"),
+  createMeterState("spectrum", "hum", pressAfterLeadIn("Show spectrum")),
+  createMeterState("calibration-cleared", "quiet,other-phone"),
   { name: "permission-first-request", url: "/?scenario=first-launch" },
 
   { name: "save-empty", url: "/?scenario=quiet", reachState: pressAfterLeadIn("Save") },
@@ -220,10 +222,10 @@ export const STATES: ScreenState[] = [
 
 /** The main screens, reached by URL alone so that they work in any language. */
 export const SMALL_PHONE_STATES: ScreenState[] = [
-  onMeter("harmful", "harmful,ad"),
-  onMeter("vibration", "tractor,ad"),
-  onMeter("both", "harmful,washing-machine,both,ad"),
-  onMeter("both-hold-still", "overloaded,hand-held,both,ad"),
+  createMeterState("harmful", "harmful,ad"),
+  createMeterState("vibration", "tractor,ad"),
+  createMeterState("both", "harmful,washing-machine,both,ad"),
+  createMeterState("both-hold-still", "overloaded,hand-held,both,ad"),
   { name: "permission-first-request", url: "/?scenario=first-launch" },
   { name: "save-details", url: "/edit-record?id=sample-4&scenario=records" },
   { name: "card-both", url: "/card?id=sample-3&scenario=records" },

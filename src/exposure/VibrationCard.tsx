@@ -14,7 +14,7 @@ import { BAND_MARK_COLORS, SPACING } from "@/ui/tokens";
 import { MeasuredTime } from "./MeasuredTime";
 
 /** The A(8) in m/s² at the end of the bar. */
-const SCALE_END = 1.45;
+const MAX_SHOWN_A8 = 1.45;
 const MARKER_WIDTH_PERCENT = 40;
 const MARKERS = [
   { labelKey: "exposure.actionValue", a8: EU_ACTION_VALUE },
@@ -46,11 +46,11 @@ export function VibrationCard() {
         </Text>
       </View>
       <View style={styles.scale}>
-        <ProgressBar label={t("exposure.vibrationToday")} fraction={a8 / SCALE_END} color={color} />
+        <ProgressBar label={t("exposure.vibrationToday")} fraction={a8 / MAX_SHOWN_A8} color={color} />
         {MARKERS.map((marker) => (
           <View
             key={marker.labelKey}
-            style={[styles.marker, { left: `${(marker.a8 / SCALE_END) * 100 - MARKER_WIDTH_PERCENT / 2}%` }]}
+            style={[styles.marker, { left: `${(marker.a8 / MAX_SHOWN_A8) * 100 - MARKER_WIDTH_PERCENT / 2}%` }]}
           >
             <View style={styles.markerLine} />
             <FittedText variant="axis">{t(marker.labelKey, { value: formatNumber(marker.a8) })}</FittedText>

@@ -79,11 +79,11 @@ function VibrationValues({ record }: { record: VibrationMeasurement }) {
 
 function listPeriodRows(localizer: Localizer, record: Measurement): Statistic[] {
   const { t, formatDate, formatTimeWithSeconds, formatUtcOffset, formatDuration } = localizer;
-  const formatMoment = (moment: Timestamp) =>
-    joinParts(formatDate(moment), `${formatTimeWithSeconds(moment)} ${formatUtcOffset(moment)}`);
+  const formatTimestamp = (timestamp: Timestamp) =>
+    joinParts(formatDate(timestamp), `${formatTimeWithSeconds(timestamp)} ${formatUtcOffset(timestamp)}`);
   return [
-    { label: t("record.start"), value: formatMoment(record.startedAt) },
-    { label: t("record.end"), value: formatMoment(record.createdAt) },
+    { label: t("record.start"), value: formatTimestamp(record.startedAt) },
+    { label: t("record.end"), value: formatTimestamp(record.createdAt) },
     { label: t("record.duration"), value: formatDuration(record.durationSec) },
     { label: t("record.source"), value: record.source === "monitor" ? t("monitor.title") : t("tabs.meter") },
   ];

@@ -11,14 +11,15 @@ export class LoudestGraph {
     const previousGraph = this.buffer.graph;
     this.buffer.add(value, durationSec);
     const { graph } = this.buffer;
-    if (graph !== previousGraph && graph.totalCount >= GRAPH_POINT_COUNT) this.loudest = this.getLouder(graph.points);
+    if (graph !== previousGraph && graph.totalCount >= GRAPH_POINT_COUNT)
+      this.loudest = this.selectLouderGraph(graph.points);
   }
 
   getPoints(): readonly number[] {
-    return this.getLouder(this.buffer.getAllPoints()).points;
+    return this.selectLouderGraph(this.buffer.getAllPoints()).points;
   }
 
-  private getLouder(points: readonly number[]) {
+  private selectLouderGraph(points: readonly number[]) {
     const power = points.reduce((sum, point) => sum + this.getPower(point), 0);
     return power > this.loudest.power ? { points, power } : this.loudest;
   }

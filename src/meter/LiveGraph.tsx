@@ -16,7 +16,7 @@ import { chartArea } from "./chartArea";
 import { useBandName } from "./hooks";
 
 /** Slightly longer than the time between two points, so that the scroll never comes to rest. */
-const SCROLL = { duration: 650, easing: Easing.linear };
+const SCROLL_ANIMATION = { duration: 650, easing: Easing.linear };
 /** The points that lie off-screen, so that the scroll, which lags the data, never uncovers the left edge. */
 const SPARE_POINT_COUNT = 3;
 
@@ -25,7 +25,7 @@ function useScrollStyle(totalCount: number, pointWidth: number) {
   const shownCount = useSharedValue(totalCount);
   useEffect(() => {
     const lag = totalCount - shownCount.get();
-    shownCount.set(lag > 0 && lag < SPARE_POINT_COUNT ? withTiming(totalCount, SCROLL) : totalCount);
+    shownCount.set(lag > 0 && lag < SPARE_POINT_COUNT ? withTiming(totalCount, SCROLL_ANIMATION) : totalCount);
   }, [shownCount, totalCount]);
   return useAnimatedStyle(() => ({ transform: [{ translateX: -shownCount.get() * pointWidth }] }));
 }

@@ -13,7 +13,7 @@ import { convertAccelerationToDb, getVibrationBand } from "@/vibration/vibration
 import { describeActionValue } from "./statusMessages";
 import { useStatusContext } from "./useStatusContext";
 
-function useSoundStatistic() {
+function useSoundStatisticFormatter() {
   const { formatLevel } = useLocalizer();
   const statistics = useMeterValue((state) => state.soundStatistics);
   return (name: "leq" | "max" | "min" | "peak" | "l10" | "l50" | "l90") =>
@@ -22,7 +22,7 @@ function useSoundStatistic() {
 
 export function SoundStatisticRow() {
   const { t } = useLocalizer();
-  const formatStatistic = useSoundStatistic();
+  const formatStatistic = useSoundStatisticFormatter();
   const names = ["leq", "max", "min", "peak"] as const;
   return (
     <StatisticRow
@@ -40,7 +40,7 @@ function InlineStatistic({ label, value }: { label: string; value: string }) {
 }
 
 export function Percentiles() {
-  const formatStatistic = useSoundStatistic();
+  const formatStatistic = useSoundStatisticFormatter();
   return (
     <View style={styles.inline}>
       {(["l10", "l50", "l90"] as const).map((name) => (

@@ -30,7 +30,7 @@ export function PermissionScreen() {
     <Screen footer={footer}>
       <ScrollContent>
         <EmptyState icon="microphone" title={t("permission.title")} hint={t("permission.reason")}>
-          <Card style={styles.promises}>
+          <Card style={styles.privacyCard}>
             <IconRow icon="safe" text={t("permission.noRecording")} />
             <Divider />
             <IconRow icon="offline" text={t("permission.offline")} />
@@ -42,5 +42,5 @@ export function PermissionScreen() {
 }
 
 const styles = StyleSheet.create({
-  promises: { alignSelf: "stretch", marginTop: SPACING.md, marginHorizontal: -SPACING.md },
+  privacyCard: { alignSelf: "stretch", marginTop: SPACING.md, marginHorizontal: -SPACING.md },
 });

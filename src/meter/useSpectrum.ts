@@ -15,7 +15,7 @@ const BAR_ANIMATION = { duration: MS_PER_SECOND / SPECTRA_PER_SECOND };
 const RANGE_DB = 50;
 const MIN_TOP_DB = 55;
 const HEADROOM_DB = 3;
-/** How far the top falls with each spectrum, so that the bars do not pump after a knock. */
+/** How far the top falls with each spectrum, so that the bars do not jump after a short loud sound. */
 const TOP_RELEASE_DB = 0.5;
 const EMPTY_FRACTIONS: number[] = NOMINAL_FREQUENCIES_HZ.map(() => 0);
 

@@ -23,14 +23,15 @@ export class GapTracker {
     this.lastReadingMs = startMs + START_ALLOWANCE_MS;
   }
 
-  /** Notes a reading. Returns true if it follows a gap, or if the clock was set back since the last one. */
+  /** Registers a reading. Returns true if it follows a gap, or if the clock was set back since the last one. */
   addReading(nowMs: number): boolean {
     const gap = this.getOpenGap(nowMs);
     const wasClockSetBack = this.lastReadingMs - nowMs > MIN_GAP_MS;
     this.lastReadingMs = nowMs;
     if (gap) {
       this.closedGapMs += gap.endMs - gap.startMs;
-      this.gaps = sort([...this.gaps, gap], ({ startMs, endMs }) => startMs - endMs).slice(0, MAX_KEPT_GAP_COUNT);
+      const longestFirst = sort([...this.gaps, gap], ({ startMs, endMs }) => -(endMs - startMs));
+      this.gaps = longestFirst.slice(0, MAX_KEPT_GAP_COUNT);
     }
     return gap !== null || wasClockSetBack;
   }

@@ -111,7 +111,7 @@ export class MonitorRun {
         session.soundInput.subscribe({
           weightings: WATCHED_WEIGHTINGS,
           onFrame: (frame) => {
-            this.noteMainReading(getDisplayLevel(frame.levels.A.fast.levelDb));
+            this.addMainReading(getDisplayLevel(frame.levels.A.fast.levelDb));
             this.detector.addSound(frame, this.advanceReadingTime());
           },
         }),
@@ -121,7 +121,7 @@ export class MonitorRun {
       this.subscriptions.push(
         session.vibrationInput.subscribe({
           onReading: (reading) => {
-            if (mode === "vibration") this.noteMainReading(reading.rms);
+            if (mode === "vibration") this.addMainReading(reading.rms);
             this.vibrationGapTracker?.addReading(services.clock.getEpochMs());
             this.detector.addVibration(reading, this.advanceReadingTime() - READING_DELAY_SEC * MS_PER_SECOND);
           },
@@ -130,7 +130,7 @@ export class MonitorRun {
     }
   }
 
-  private noteMainReading(value: number): void {
+  private addMainReading(value: number): void {
     this.latestValue = value;
     const nowMs = this.dependencies.services.clock.getEpochMs();
     if (!this.gapTracker.addReading(nowMs)) return;
@@ -153,6 +153,7 @@ export class MonitorRun {
     if (hasLostSignal) this.detector.closeIncident();
     this.tickCount += 1;
     if (this.tickCount % TICKS_PER_CHECKPOINT === 0) this.writeCheckpoint();
+    // Closing an incident can reach the limit and stop the run, whose final state is newer than `next`.
     if (this.subscriptions.length > 0) this.state.setState(next);
   }
 

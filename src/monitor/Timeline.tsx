@@ -26,11 +26,11 @@ function getRiseDb(draft: Measurement): number {
 
 /** Returns the period that covers the run and every draft, which may stem from an earlier run. */
 function getPeriod(run: MonitorRunSummary | null, drafts: readonly Measurement[]) {
-  const moments = [
+  const timestamps = [
     ...(run ? [run.startedAt, run.endedAt] : []),
     ...drafts.flatMap((draft) => [draft.startedAt, draft.createdAt]),
   ];
-  return { startMs: min(moments, getEpochMs) ?? 0, endMs: max(moments, getEpochMs) ?? 0 };
+  return { startMs: min(timestamps, getEpochMs) ?? 0, endMs: max(timestamps, getEpochMs) ?? 0 };
 }
 
 interface TimelineProps {
@@ -46,7 +46,7 @@ export const Timeline = memo(function Timeline({ run, drafts }: TimelineProps) {
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
   const { startMs, endMs } = getPeriod(run, drafts);
-  const formatMoment = (epochMs: number) => formatTime(createTimestamp(clock, Math.round(epochMs)));
+  const formatEpochMs = (epochMs: number) => formatTime(createTimestamp(clock, Math.round(epochMs)));
 
   const getSpan = (fromMs: number, toMs: number) => {
     const scale = (width - MIN_BAR_WIDTH) / Math.max(1, endMs - startMs);
@@ -57,7 +57,7 @@ export const Timeline = memo(function Timeline({ run, drafts }: TimelineProps) {
     <View
       accessible
       role="img"
-      aria-label={t("monitor.timeline", { start: formatMoment(startMs), end: formatMoment(endMs) })}
+      aria-label={t("monitor.timeline", { start: formatEpochMs(startMs), end: formatEpochMs(endMs) })}
     >
       <View onLayout={handleLayout} style={styles.chart}>
         {size && (
@@ -88,7 +88,7 @@ export const Timeline = memo(function Timeline({ run, drafts }: TimelineProps) {
           </Svg>
         )}
       </View>
-      <AxisLabels labels={[startMs, (startMs + endMs) / 2, endMs].map(formatMoment)} align="spread" />
+      <AxisLabels labels={[startMs, (startMs + endMs) / 2, endMs].map(formatEpochMs)} align="spread" />
     </View>
   );
 });

@@ -12,11 +12,12 @@ const STEP_MINUTES = 30;
 function BoundaryRow({ boundary, labelKey }: { boundary: keyof NightHours; labelKey: "nightStart" | "nightEnd" }) {
   const { t, formatMinuteOfDay } = useLocalizer();
   const [nightHours, setNightHours] = useSetting("nightHours");
-  const getStepped = (direction: -1 | 1): NightHours => ({
+  const getSteppedHours = (direction: -1 | 1): NightHours => ({
     ...nightHours,
     [boundary]: (nightHours[boundary] + direction * STEP_MINUTES + MINUTES_PER_DAY) % MINUTES_PER_DAY,
   });
-  const canStep = (direction: -1 | 1) => getStepped(direction).startMinute !== getStepped(direction).endMinute;
+  const canStep = (direction: -1 | 1) =>
+    getSteppedHours(direction).startMinute !== getSteppedHours(direction).endMinute;
   return (
     <SettingRow label={t(`settings.${labelKey}`)}>
       <Stepper
@@ -24,7 +25,7 @@ function BoundaryRow({ boundary, labelKey }: { boundary: keyof NightHours; label
         increaseLabel={t(`settings.${labelKey}Later`)}
         canDecrease={canStep(-1)}
         canIncrease={canStep(1)}
-        onStep={(direction) => setNightHours(getStepped(direction))}
+        onStep={(direction) => setNightHours(getSteppedHours(direction))}
       >
         <FittedText variant="smallStatistic">{formatMinuteOfDay(nightHours[boundary])}</FittedText>
       </Stepper>

@@ -20,7 +20,7 @@ export function measureReference(input: SoundInput, onChange: (state: ReferenceS
   let elapsedSec = 0;
 
   function finishMeasurement(state: ReferenceState): void {
-    cancel();
+    cancelMeasurement();
     onChange(state);
   }
 
@@ -47,12 +47,12 @@ export function measureReference(input: SoundInput, onChange: (state: ReferenceS
 
   const unsubscribeInput = input.subscribe({ onFrame: addFrame });
   const unsubscribeStatus = input.status.subscribe(checkStatus);
-  function cancel(): void {
+  function cancelMeasurement(): void {
     unsubscribeStatus();
     unsubscribeInput();
   }
 
   onChange({ kind: "listening", progress: 0 });
   checkStatus();
-  return cancel;
+  return cancelMeasurement;
 }

@@ -15,7 +15,7 @@ export function measureZero(input: VibrationInput, onChange: (state: ZeroState) 
   let frames: VibrationFrame[] = [];
 
   function finishMeasurement(state: ZeroState): void {
-    cancel();
+    cancelMeasurement();
     onChange(state);
   }
 
@@ -42,11 +42,11 @@ export function measureZero(input: VibrationInput, onChange: (state: ZeroState) 
     const status = input.status.getState();
     if (status === "idle" || status === "unavailable") finishMeasurement({ kind: "failed", error: "interrupted" });
   });
-  function cancel(): void {
+  function cancelMeasurement(): void {
     unsubscribeStatus();
     unsubscribeInput();
   }
 
   input.discardJolt();
-  return cancel;
+  return cancelMeasurement;
 }

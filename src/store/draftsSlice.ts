@@ -42,7 +42,8 @@ export const draftsSlice = createSlice({
       else state.items[index] = draft;
     },
     setDraftWritten(state, { payload }: PayloadAction<{ id: string; isWritten: boolean }>) {
-      if (state.unwrittenIds.includes(payload.id) !== payload.isWritten) return;
+      const wasWritten = !state.unwrittenIds.includes(payload.id);
+      if (wasWritten === payload.isWritten) return;
       if (payload.isWritten) state.unwrittenIds = state.unwrittenIds.filter((id) => id !== payload.id);
       else state.unwrittenIds.push(payload.id);
     },

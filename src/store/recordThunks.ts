@@ -37,7 +37,7 @@ export const loadRecords = (): AppThunk<Promise<void>> => async (dispatch, getSt
   }
 };
 
-/** Saves `measurement` with `annotation` as a new record, or edits it if it is one. Rejects if nothing changed. */
+/** Saves `measurement` with `annotation` as a new record, or edits it if it is one. Rejects if the write fails. */
 export const saveRecord =
   (measurement: Measurement, annotation: Annotation): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
@@ -50,7 +50,7 @@ export const saveRecord =
     dispatch(putRecord(next));
   };
 
-/** Rejects if nothing changed. */
+/** Rejects, and keeps the record, if the removal fails. */
 export const deleteRecord =
   (record: Measurement): AppThunk<Promise<void>> =>
   async (dispatch, _getState, services) => {

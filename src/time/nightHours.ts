@@ -20,6 +20,6 @@ export function isNightMinute(minuteOfDay: number, { startMinute, endMinute }: N
 export function isAtNight(period: { startedAt: Timestamp; createdAt: Timestamp }, night: NightHours): boolean {
   const startMinute = getMinuteOfDay(period.startedAt);
   if (isNightMinute(startMinute, night) || isNightMinute(getMinuteOfDay(period.createdAt), night)) return true;
-  const lengthMs = getEpochMs(period.createdAt) - getEpochMs(period.startedAt);
-  return lengthMs >= getMinutesUntil(startMinute, night.startMinute) * MS_PER_MINUTE;
+  const durationMs = getEpochMs(period.createdAt) - getEpochMs(period.startedAt);
+  return durationMs >= getMinutesUntil(startMinute, night.startMinute) * MS_PER_MINUTE;
 }

@@ -37,7 +37,7 @@ export function getUtcOffset(timestamp: Timestamp): string {
   return timestamp.slice(LOCAL_TIME_LENGTH);
 }
 
-/** Returns a Date whose UTC fields are the local date and time of `value`, for formatting in the UTC zone. */
+/** Returns a Date whose UTC fields are the local date and time of a Timestamp or DateKey, for formatting in UTC. */
 export function getWallClockDate(value: Timestamp): Date {
   return new Date(value.includes("T") ? `${value.slice(0, LOCAL_TIME_LENGTH)}Z` : value);
 }

@@ -5,14 +5,14 @@ import { useTheme } from "./theme";
 import { type BandColors, type BandName, MOTION } from "./tokens";
 
 /** A fade moves nothing, and an instant change of a full-screen colour would be the harsher effect. */
-const FADE = { duration: MOTION.bandMs, reduceMotion: ReduceMotion.Never };
+const FADE_ANIMATION = { duration: MOTION.bandMs, reduceMotion: ReduceMotion.Never };
 
 /** A rise through every band within one fade; the lowest layer is then always opaque. */
 const MAX_LAYER_COUNT = 6;
 
 function FadingLayer({ isInitial, children }: { isInitial: boolean; children: ReactNode }) {
   const opacity = useSharedValue(isInitial ? 1 : 0);
-  useEffect(() => opacity.set(withTiming(1, FADE)), [opacity]);
+  useEffect(() => opacity.set(withTiming(1, FADE_ANIMATION)), [opacity]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>{children}</Animated.View>;
 }

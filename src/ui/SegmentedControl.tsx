@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: trackColor }]}>
-      <View style={styles.thumbLane}>
+      <View style={styles.thumbArea}>
         <Animated.View
           style={[styles.thumb, { width: `${100 / options.length}%`, backgroundColor: thumbColor }, thumbStyle]}
         />
@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: RADII.pill, paddingHorizontal: THUMB_INSET },
-  thumbLane: { position: "absolute", inset: THUMB_INSET },
+  thumbArea: { position: "absolute", inset: THUMB_INSET },
   thumb: { height: "100%", borderRadius: RADII.pill, boxShadow: SHADOWS.thumb },
   segment: { flex: 1, paddingHorizontal: SPACING.xs / 2 },
 });

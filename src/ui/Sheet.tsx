@@ -14,7 +14,7 @@ import { MOTION, RADII, SPACING } from "./tokens";
 import { useScrollReporting } from "./useScrollReporting";
 
 const DISMISS_DISTANCE = 90;
-const RISE = { duration: MOTION.sheetMs, easing: Easing.bezier(0.22, 0.9, 0.32, 1) };
+const SLIDE_ANIMATION = { duration: MOTION.sheetMs, easing: Easing.bezier(0.22, 0.9, 0.32, 1) };
 
 interface SheetProps {
   title: string;
@@ -39,7 +39,7 @@ export function Sheet({ title, subtitle, footer, onDismiss = goBack, hasList, ch
 
   const hiddenPercent = useSharedValue(100);
   const dragDistance = useSharedValue(0);
-  useEffect(() => hiddenPercent.set(withTiming(0, RISE)), [hiddenPercent]);
+  useEffect(() => hiddenPercent.set(withTiming(0, SLIDE_ANIMATION)), [hiddenPercent]);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: `${hiddenPercent.get()}%` }, { translateY: dragDistance.get() }],
   }));
@@ -47,7 +47,7 @@ export function Sheet({ title, subtitle, footer, onDismiss = goBack, hasList, ch
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
-      dragDistance.set(withTiming(0, RISE));
+      dragDistance.set(withTiming(0, SLIDE_ANIMATION));
     });
 
   return (

@@ -40,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.lane, { top: top + SIZES.touchTarget + SPACING.lg }]}>
+      <View style={[styles.overlay, { top: top + SIZES.touchTarget + SPACING.lg }]}>
         {toast && (
           <Animated.View
             entering={FadeInUp.duration(MOTION.controlMs)}
@@ -59,7 +59,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  lane: { position: "absolute", left: SPACING.xl, right: SPACING.xl, alignItems: "center", pointerEvents: "none" },
+  overlay: { position: "absolute", left: SPACING.xl, right: SPACING.xl, alignItems: "center", pointerEvents: "none" },
   toast: {
     maxWidth: "100%",
     paddingHorizontal: SPACING.lg + SPACING.xs,

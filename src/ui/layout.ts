@@ -18,7 +18,7 @@ export const layout = StyleSheet.create({
   tightStack: { gap: SPACING.sm },
   centered: { alignItems: "center", justifyContent: "center" },
   centeredText: { textAlign: "center" },
-  passive: { pointerEvents: "none" },
+  ignoreTouches: { pointerEvents: "none" },
 });
 
 /** Returns the distance that keeps a control clear of the home indicator or the navigation bar. */

@@ -51,9 +51,10 @@ export class VibrationMeter {
 
   /** Discards the second around now, in which a tap or a haptic pulse shook the phone. */
   discardJolt(): void {
-    const keepCount = (frames: { durationSec: number }[]) => frames.length - takeNewest(frames, JOLT_MARGIN_SEC).length;
-    this.windowFrames.length = keepCount(this.windowFrames);
-    this.heldReadings.length = keepCount(this.heldReadings);
+    const countFramesBeforeJolt = (frames: { durationSec: number }[]) =>
+      frames.length - takeNewest(frames, JOLT_MARGIN_SEC).length;
+    this.windowFrames.length = countFramesBeforeJolt(this.windowFrames);
+    this.heldReadings.length = countFramesBeforeJolt(this.heldReadings);
     this.framer.restart(JOLT_MARGIN_SEC);
   }
 

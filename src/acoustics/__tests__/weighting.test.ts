@@ -64,11 +64,14 @@ describe("4 kHz tonebursts of IEC 61672-1:2013, Table 4", () => {
     ["slow", 50, -13.1],
     ["slow", 10, -20],
     ["slow", 2, -27],
-  ] as const)("gives a %s maximum for %i ms that is %d dB from the steady level", (timeWeighting, ms, expectedDb) => {
-    const { max } = measureSound(createBurst(ms / 1000), 1.5, { timeWeighting });
+  ] as const)(
+    "gives a %s maximum for %i ms that is %d dB from the steady level",
+    (timeWeighting, durationMs, expectedDb) => {
+      const { max } = measureSound(createBurst(durationMs / 1000), 1.5, { timeWeighting });
 
-    expectWithin(max, 90 + A_WEIGHTING_AT_4_KHZ_DB + expectedDb, 0.2);
-  });
+      expectWithin(max, 90 + A_WEIGHTING_AT_4_KHZ_DB + expectedDb, 0.2);
+    },
+  );
 });
 
 describe.each(["A", "C"] as const)(

@@ -20,7 +20,7 @@ export interface DiaryContent {
   lastDate: DateKey;
 }
 
-/** Levels of another weighting are not comparable, so only dB(A) records compete. */
+/** Levels of another weighting are not comparable, so only dB(A) records count. */
 function describeLoudest({ localizer, records }: DiaryContent): string {
   const candidates = records.filter(
     (record): record is SoundMeasurement => record.mode !== "vibration" && record.freqWeighting === "A",

@@ -108,7 +108,7 @@ describe("the last 7 days", () => {
 });
 
 describe("Reset today", () => {
-  it("clears the day for good after the confirmation", async () => {
+  it("clears the stored day after the confirmation", async () => {
     const { user, services } = await renderExposure(TODAY);
 
     await user.press(screen.getByRole("button", { name: "Reset today" }));

@@ -4,7 +4,7 @@ import { parseDecimal } from "../parseDecimal";
 
 const LATE_EVENING = "2027-01-10T23:41:05.000+01:00";
 
-function createFor(preferences: Partial<LocalePreferences> = {}) {
+function createTestLocalizer(preferences: Partial<LocalePreferences> = {}) {
   return createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true, ...preferences });
 }
 
@@ -24,14 +24,14 @@ it.each([
   ["pt-BR", "PT", "62,5"],
   ["ja", null, "62.5"],
 ] as const)("writes a level in %s for the region %s as %s", (language, regionCode, expected) => {
-  expect(createFor({ language, regionCode }).formatLevel(62.5)).toBe(expected);
+  expect(createTestLocalizer({ language, regionCode }).formatLevel(62.5)).toBe(expected);
 });
 
 it.each([
   [true, "23:41"],
   [false, "11:41\u00a0PM"],
 ])("follows the phone's clock setting uses24HourClock=%s", (uses24HourClock, expected) => {
-  const time = createFor({ regionCode: "US", uses24HourClock }).formatTime(LATE_EVENING);
+  const time = createTestLocalizer({ regionCode: "US", uses24HourClock }).formatTime(LATE_EVENING);
 
   expect(time.replace(" ", "\u00a0")).toBe(expected);
 });
@@ -44,17 +44,17 @@ it.each(["h23", "h24"] as const)("writes the hour after midnight as 00 on an eng
     .spyOn(Intl, "DateTimeFormat")
     .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hourCycle }));
 
-  expect(createFor({ regionCode: "US" }).formatTime("2027-01-10T00:05:00.000-05:00")).toBe("00:05");
+  expect(createTestLocalizer({ regionCode: "US" }).formatTime("2027-01-10T00:05:00.000-05:00")).toBe("00:05");
 });
 
 it("writes the date that the timestamp carries, not that of UTC", () => {
-  expect(createFor().formatDayAndMonth("2027-01-10T00:30:00.000+09:00")).toBe("10 Jan");
+  expect(createTestLocalizer().formatDayAndMonth("2027-01-10T00:30:00.000+09:00")).toBe("10 Jan");
 });
 
 it("writes French thousands without the narrow space that Nunito lacks", () => {
-  expect(createFor({ language: "fr", regionCode: "FR" }).t("history.readingCount", { count: 10_000 })).toMatch(
-    /^10\u00a0000/,
-  );
+  expect(
+    createTestLocalizer({ language: "fr", regionCode: "FR" }).t("history.readingCount", { count: 10_000 }),
+  ).toMatch(/^10\u00a0000/);
 });
 
 it.each([
@@ -62,7 +62,7 @@ it.each([
   [0.0996, "0.10"],
   [1.156, "1.16"],
 ])("writes an acceleration of %d as %s", (acceleration, expected) => {
-  expect(createFor().formatAcceleration(acceleration)).toBe(expected);
+  expect(createTestLocalizer().formatAcceleration(acceleration)).toBe(expected);
 });
 
 it.each([
@@ -71,7 +71,7 @@ it.each([
   [3600, "1 h"],
   [4859, "1 h 20 min"],
 ])("rounds a remaining time of %d s down to %s", (durationSec, expected) => {
-  expect(createFor().formatMinutes(durationSec)).toBe(expected);
+  expect(createTestLocalizer().formatMinutes(durationSec)).toBe(expected);
 });
 
 it.each([
@@ -80,7 +80,7 @@ it.each([
   [242, "4 min 02 s"],
   [3725, "1 h 2 min"],
 ])("writes a duration of %d s as %s", (durationSec, expected) => {
-  expect(createFor().formatDuration(durationSec)).toBe(expected);
+  expect(createTestLocalizer().formatDuration(durationSec)).toBe(expected);
 });
 
 it.each([

@@ -20,13 +20,13 @@ describe("the background", () => {
     expect(feed.detector.getBackgrounds().A).toBe(30);
   });
 
-  it("forgets levels that are over 5 min old", () => {
+  it("excludes levels that are over 5 min old", () => {
     const feed = new DetectorFeed().addLevels(600, QUIET).addLevels(305, { levelDba: 36 });
 
     expect(feed.detector.getBackgrounds().A).toBe(36);
   });
 
-  it("does not absorb a party that lasts longer than 5 min", () => {
+  it("excludes an incident that lasts longer than 5 min", () => {
     expect(startQuietFeed().addLevels(600, LOUD).detector.getThreshold("A")).toBe(40);
   });
 });

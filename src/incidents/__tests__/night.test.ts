@@ -37,7 +37,7 @@ it("finds exactly the 12 incidents of an 8 h night with a drifting background, e
 
   const periodsSec = feed
     .stop()
-    .map(({ startMs, endMs }) => [startMs, endMs].map((ms) => Math.round((ms - START_MS) / 1000)));
+    .map(({ startMs, endMs }) => [startMs, endMs].map((epochMs) => Math.round((epochMs - START_MS) / 1000)));
 
   expect(periodsSec).toEqual(INCIDENTS.map(({ startSec, durationSec }) => [startSec, startSec + durationSec]));
 });

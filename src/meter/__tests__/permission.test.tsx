@@ -26,7 +26,7 @@ it("offers the system settings after a refusal", async () => {
   expect(services.systemSettings.openCount).toBe(1);
 });
 
-it("measures without a detour to the settings when the system asks again and the user allows", async () => {
+it("measures without opening the settings when the system asks again and the user allows", async () => {
   const { services, user } = await renderWithPermission("denied");
   services.microphone.requestResult = "granted";
 

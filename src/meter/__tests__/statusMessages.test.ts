@@ -66,7 +66,7 @@ describe("safe time", () => {
     expectWithin(getMeterState(running).soundStatistics?.leq, 100, 0.05);
   });
 
-  it("forgets the level before a short pause", async () => {
+  it("excludes the level before a short pause", async () => {
     const running = await startTestSession({ levelDb: 70 });
     await runTimers(10);
     running.session.meter.setPaused(true);

@@ -71,7 +71,7 @@ it.each([
   expect(stopRun()).toMatchObject({ items: [{ startedAt, createdAt, durationSec: 10 }], run: { unmeasuredSec: 0 } });
 });
 
-it.each([1.5, 2.9, 3600])("measures a bang just after the clock was set back by %d s", async (setBackSec) => {
+it.each([1.5, 2.9, 3600])("measures a 0.3 s tone just after the clock was set back by %d s", async (setBackSec) => {
   const { services, stopRun } = await startMonitorRun();
   playTone(services, BACKGROUND_DB, 40);
 

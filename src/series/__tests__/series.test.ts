@@ -43,7 +43,7 @@ describe("LevelHistogram", () => {
     expect(histogram.getExceededLevel(percent)).toBe(expectedDb);
   });
 
-  it("forgets a removed level", () => {
+  it("excludes a removed level", () => {
     const histogram = createHistogram([40, 90]);
 
     histogram.remove(90);
@@ -66,7 +66,7 @@ describe("RollingMean", () => {
     expect(mean.getMean()).toBe(20);
   });
 
-  it("keeps no trace of a power 110 dB higher that has left the window", () => {
+  it("is unaffected by a power 110 dB higher that has left the window", () => {
     const mean = new RollingMean(60);
 
     for (let index = 0; index < 1200; index++) mean.add(index < 600 ? 1.2345e13 : 100, 0.1);

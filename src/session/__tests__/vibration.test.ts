@@ -21,7 +21,7 @@ it.each([0.5, 3])("adds a²·t of %d m/s² to the day", async (rms) => {
   expectWithin(getTodayDose(running).vibA8Sum - sumBefore, rms ** 2 / 100, rms ** 2 / 10_000);
 });
 
-it.each([-3600, 3600])("invents no exposure when the timestamps jump by %i s", async (shiftSec) => {
+it.each([-3600, 3600])("adds no exposure for the gap when the timestamps jump by %i s", async (shiftSec) => {
   const running = await measureMotion(createSineMotion(1, 20));
   const sumBefore = getTodayDose(running).vibA8Sum;
 

@@ -88,11 +88,11 @@ it("listens again on Measure again", async () => {
 });
 
 describe("computeOffset", () => {
-  const computeFor = (referenceText: string, measuredDba = 52.3) =>
+  const computeFirstOffset = (referenceText: string, measuredDba = 52.3) =>
     computeOffset({ measuredDba, currentOffsetDb: 0, referenceText });
 
   it.each(["58,5", "58.5", " 58.5 "])("reads %j as 58.5", (text) => {
-    expect(computeFor(text)).toEqual({ offsetDb: 6.2 });
+    expect(computeFirstOffset(text)).toEqual({ offsetDb: 6.2 });
   });
 
   it.each([
@@ -104,6 +104,6 @@ describe("computeOffset", () => {
     ["59.9", 80, { error: "outOfRange" }],
     ["", 52.3, { error: "invalidNumber" }],
   ])("gives, for the reference %j and a reading of %d, %j", (text, measuredDba, expected) => {
-    expect(computeFor(text, measuredDba)).toEqual(expected);
+    expect(computeFirstOffset(text, measuredDba)).toEqual(expected);
   });
 });

@@ -127,7 +127,7 @@ it("moves the night hours by half an hour", async () => {
   expect(screen.getByText("07:30")).toBeOnTheScreen();
 });
 
-it("does not let the night shrink to nothing", async () => {
+it("disables the steps that would make the night 0 min long", async () => {
   await renderApp({ url: "/settings", settings: { nightHours: { startMinute: 1410, endMinute: 0 } } });
 
   expect(screen.getByRole("button", { name: "Night starts later" })).toBeDisabled();

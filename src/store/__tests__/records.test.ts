@@ -123,15 +123,18 @@ describe("loading", () => {
     });
   });
 
-  it.each(["getAllKeys", "multiGet"])("fails while %s rejects, and loads everything on a retry", async (failing) => {
-    const { store, storage } = await launchStore(createStorage(createRecordSeries(3)));
-    storage.shouldReject = (method) => method === failing;
-    expect((await loadAllRecords(store)).status).toBe("failed");
+  it.each(["getAllKeys", "multiGet"])(
+    "fails while %s rejects, and loads everything on a retry",
+    async (failingMethod) => {
+      const { store, storage } = await launchStore(createStorage(createRecordSeries(3)));
+      storage.shouldReject = (method) => method === failingMethod;
+      expect((await loadAllRecords(store)).status).toBe("failed");
 
-    storage.acceptAllCalls();
+      storage.acceptAllCalls();
 
-    expect(await loadAllRecords(store)).toMatchObject({ status: "loaded", items: { length: 3 }, unreadableCount: 0 });
-  });
+      expect(await loadAllRecords(store)).toMatchObject({ status: "loaded", items: { length: 3 }, unreadableCount: 0 });
+    },
+  );
 
   describe("while the first page is shown", () => {
     async function startSlowLoad() {

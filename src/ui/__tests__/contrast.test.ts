@@ -28,10 +28,10 @@ function getContrast(first: Rgb, second: Rgb): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const NEUTRAL_GROUNDS: ColorName[] = ["background", "surface", "surfaceVariant"];
-const TEXT_PAIRS: [text: ColorName, ground: ColorName][] = [
+const NEUTRAL_BACKGROUNDS: ColorName[] = ["background", "surface", "surfaceVariant"];
+const TEXT_PAIRS: [text: ColorName, background: ColorName][] = [
   ...(["text", "textSecondary", "accent", "danger"] as const).flatMap((text) =>
-    NEUTRAL_GROUNDS.map((ground): [ColorName, ColorName] => [text, ground]),
+    NEUTRAL_BACKGROUNDS.map((background): [ColorName, ColorName] => [text, background]),
   ),
   ["accent", "accentContainer"],
   ["accent", "dangerContainer"],
@@ -46,10 +46,10 @@ it("computes 21:1 for black on white", () => {
 });
 
 describe.each(["light", "dark"] as const)("the %s theme", (scheme) => {
-  it.each(TEXT_PAIRS)("keeps %s readable on %s", (text, ground) => {
+  it.each(TEXT_PAIRS)("keeps %s readable on %s", (text, background) => {
     const colors = COLORS[scheme];
 
-    expect(getContrast(parseHex(colors[text]), parseHex(colors[ground]))).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    expect(getContrast(parseHex(colors[text]), parseHex(colors[background]))).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
   describe.each(Object.entries(BAND_COLORS[scheme]))("on the band %s", (_name, band) => {
@@ -69,8 +69,8 @@ it.each<[ColorName, ColorName]>([
   ["text", "background"],
   ["textSecondary", "background"],
   ["onAccent", "accent"],
-])("keeps %s readable on %s in the running Monitor", (text, ground) => {
-  expect(getContrast(parseHex(NIGHT_COLORS[text]), parseHex(NIGHT_COLORS[ground]))).toBeGreaterThanOrEqual(
+])("keeps %s readable on %s in the running Monitor", (text, background) => {
+  expect(getContrast(parseHex(NIGHT_COLORS[text]), parseHex(NIGHT_COLORS[background]))).toBeGreaterThanOrEqual(
     MIN_CONTRAST,
   );
 });

@@ -22,7 +22,7 @@ export function AxisGrid({ axis, band, formatTick }: AxisGridProps) {
   const stride = size ? Math.ceil((MIN_TICK_SPACING * (axis.ticks.length + 0.5)) / Math.max(1, size.height)) : 1;
   const ticks = axis.ticks.filter((_, index) => (axis.ticks.length - 1 - index) % stride === 0);
   return (
-    <View aria-hidden onLayout={handleLayout} style={[StyleSheet.absoluteFill, layout.passive]}>
+    <View aria-hidden onLayout={handleLayout} style={[StyleSheet.absoluteFill, layout.ignoreTouches]}>
       {ticks.map((tick) => (
         <View key={tick} style={[styles.tick, { bottom: `${getAxisFraction(axis, tick) * 100}%` }]}>
           <Svg width="100%" height={2} style={styles.line}>

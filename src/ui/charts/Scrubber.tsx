@@ -18,13 +18,13 @@ interface ScrubberProps {
 export function Scrubber({ label, itemCount, onScrub, style, children }: ScrubberProps) {
   const [size, handleLayout] = useLayoutSize();
   const leftEdgeX = useRef(0);
-  const selectAt = (offsetX: number) => {
+  const selectItemAt = (offsetX: number) => {
     if (size) onScrub(clampValue(Math.floor((offsetX / size.width) * itemCount), 0, itemCount - 1));
   };
   // During a move, Android gives `locationX` relative to whichever view is under the finger.
   const handleGrant = ({ nativeEvent: { pageX, locationX } }: GestureResponderEvent) => {
     leftEdgeX.current = pageX - locationX;
-    selectAt(locationX);
+    selectItemAt(locationX);
   };
   return (
     <View
@@ -34,12 +34,12 @@ export function Scrubber({ label, itemCount, onScrub, style, children }: Scrubbe
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderGrant={handleGrant}
-      onResponderMove={({ nativeEvent }) => selectAt(nativeEvent.pageX - leftEdgeX.current)}
+      onResponderMove={({ nativeEvent }) => selectItemAt(nativeEvent.pageX - leftEdgeX.current)}
       onResponderRelease={() => onScrub(null)}
       onResponderTerminate={() => onScrub(null)}
       style={style}
     >
-      <View style={[StyleSheet.absoluteFill, layout.passive]}>{children}</View>
+      <View style={[StyleSheet.absoluteFill, layout.ignoreTouches]}>{children}</View>
     </View>
   );
 }
