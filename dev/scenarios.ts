@@ -1,5 +1,6 @@
 import type { Services } from "@/services/types";
-import { breakRendering, type FakeServices } from "./fakes/createFakeServices";
+import { breakRendering } from "./fakes/breakRendering";
+import type { FakeServices } from "./fakes/createFakeServices";
 import * as motion from "./fakes/motionSignals";
 import * as sound from "./fakes/soundSignals";
 import { storeDoseDays, storeDrafts, storeSampleRecords, storeSettings, storeUnreadableRecord } from "./samples/seed";

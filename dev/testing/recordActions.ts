@@ -1,12 +1,11 @@
-import { fireEvent, screen, type userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { parse } from "papaparse";
 import type { Measurement } from "@/store/measurementSchema";
 import type { FakeServices } from "../fakes/createFakeServices";
 import { storeRecords } from "../samples/seed";
-import { LOW_SAMPLE_RATE } from "./monitorRun";
-import { advanceTime, renderApp } from "./renderApp";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { LOW_SAMPLE_RATE } from "./playTone";
+import { renderApp, type User } from "./renderApp";
+import { pressButton, pressControl } from "./userActions";
 
 /** Launches the app on stored `records`. Default route: History. */
 export function renderWithRecords(records: readonly Measurement[], options: Parameters<typeof renderApp>[0] = {}) {
@@ -16,24 +15,6 @@ export function renderWithRecords(records: readonly Measurement[], options: Para
     options.prepare?.(services);
   };
   return renderApp({ url: "/history", ...options, prepare });
-}
-
-/** Presses a control, and lets the storage calls and the navigation that it starts finish. */
-export async function pressControl(user: User, role: "button" | "tab" | "radio" | "checkbox", name: string | RegExp) {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTime(0.05);
-}
-
-export function pressButton(user: User, name: string | RegExp): Promise<void> {
-  return pressControl(user, "button", name);
-}
-
-/** Presses the button of a confirmation sheet, which follows a button of the same name on the screen under it. */
-export async function pressConfirmation(user: User, name: string): Promise<void> {
-  const button = screen.getAllByRole("button", { name }).at(-1);
-  if (!button) throw new Error(`No button has name=${name}.`);
-  await user.press(button);
-  await advanceTime(0.05);
 }
 
 export function enterNote(note: string): void {

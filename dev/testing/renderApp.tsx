@@ -15,6 +15,19 @@ export function getSoundReadout() {
   return screen.getByLabelText(/· approximate$/);
 }
 
+export type User = ReturnType<typeof userEvent.setup>;
+
+export function createUser(): User {
+  return userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) });
+}
+
+/** Returns the `wrapper` option of `renderRouter`. */
+export function createWrapper(services: FakeServices) {
+  return function Wrapper({ children }: { children: ReactNode }) {
+    return <AppProviders services={services}>{children}</AppProviders>;
+  };
+}
+
 interface RenderOptions extends TestOptions {
   /** The route to open. Default: the Meter. */
   url?: string;
@@ -23,13 +36,10 @@ interface RenderOptions extends TestOptions {
 /** Launches the real routes on fake services, and waits one second for the first readings. */
 export async function renderApp({ url = "/", ...options }: RenderOptions = {}) {
   const services = createTestServices(options);
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <AppProviders services={services}>{children}</AppProviders>
-  );
-  renderRouter("./app", { wrapper, initialUrl: url });
+  renderRouter("./app", { wrapper: createWrapper(services), initialUrl: url });
   await advanceTime(0);
   await advanceTime(1);
-  return { services, user: userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) }) };
+  return { services, user: createUser() };
 }
 
 /** Closes the app as a user does, through the background, and launches it again on the same storage. */

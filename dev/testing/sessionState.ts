@@ -1,11 +1,9 @@
 import type { DoseDay } from "@/dose/doseDay";
-import { createLocalizer } from "@/i18n/createLocalizer";
 import { getCaveats, getStatusMessages, type StatusContext } from "@/meter/statusMessages";
 import type { MeterState } from "@/session/meterState";
 import type { RunningSession } from "@/session/startSession";
 import { getDoseDay } from "@/store/doseSlice";
-
-const localizer = createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true });
+import { englishLocalizer } from "../samples/englishLocalizer";
 
 /** Lets `durationSec` pass with every timer and sensor running, in a test without a screen. */
 export function runTimers(durationSec: number): Promise<void> {
@@ -23,7 +21,7 @@ export function getTodayDose({ store }: RunningSession): DoseDay {
 
 export function getStatusContext(running: RunningSession): StatusContext {
   const { dose, settings } = running.store.getState();
-  return { localizer, meter: getMeterState(running), dose, standard: settings.standard };
+  return { localizer: englishLocalizer, meter: getMeterState(running), dose, standard: settings.standard };
 }
 
 /** Returns the English messages under the Meter's reading, followed by its caveats. */

@@ -1,10 +1,11 @@
 import { act, screen, within } from "@testing-library/react-native";
 import type { Measurement } from "@/store/measurementSchema";
 import type { TestOptions } from "@dev/testing/createTestServices";
-import { playTone } from "@dev/testing/monitorRun";
-import { pressButton, renderWithRecords, shareCard } from "@dev/testing/recordActions";
+import { playTone } from "@dev/testing/playTone";
+import { renderWithRecords, shareCard } from "@dev/testing/recordActions";
 import { createBothRecord, createPeriod, createSoundRecord, createVibrationRecord } from "@dev/testing/recordFixtures";
 import { advanceTime, getSoundReadout } from "@dev/testing/renderApp";
+import { pressButton } from "@dev/testing/userActions";
 
 const DISCLAIMER = "Indicative reading, not an official measurement";
 

@@ -1,22 +1,20 @@
-import { createLocalizer } from "@/i18n/createLocalizer";
+import { englishLocalizer } from "@dev/samples/englishLocalizer";
 import { createSoundRecord, createVibrationRecord } from "@dev/testing/recordFixtures";
 import { describeMaximum, describeMethod, describePeriod } from "../cardText";
-
-const localizer = createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true });
 
 it.each([
   ["12:28:00 – 12:30:00 UTC−05:00", "2027-01-10T12:28:00.000-05:00", "2027-01-10T12:30:00.000-05:00"],
   ["23:59:00 – 11 Jan 00:01:00 UTC+05:30", "2027-01-10T23:59:00.000+05:30", "2027-01-11T00:01:00.000+05:30"],
   ["01:59:00 UTC+01:00 – 01:01:00 UTC+00:00", "2027-10-31T01:59:00.000+01:00", "2027-10-31T01:01:00.000+00:00"],
 ])("writes the period %s", (expected, startedAt, createdAt) => {
-  expect(describePeriod(localizer, createSoundRecord({ startedAt, createdAt }))).toBe(expected);
+  expect(describePeriod(englishLocalizer, createSoundRecord({ startedAt, createdAt }))).toBe(expected);
 });
 
 describe("the loudest moment", () => {
   it("is a lower bound after an overload", () => {
     const record = createSoundRecord({ overloaded: true, soundMax: 114 });
 
-    expect(describeMaximum(localizer, record).headline).toBe("Loudest ≥114.0 dB(A) · like a concert");
+    expect(describeMaximum(englishLocalizer, record).headline).toBe("Loudest ≥114.0 dB(A) · like a concert");
   });
 
   it.each([
@@ -25,7 +23,7 @@ describe("the loudest moment", () => {
     ["vibration has no background", createVibrationRecord({ vibBackground: null })],
     ["vibration is steady", createVibrationRecord({ vibMax: 0.2, vibBackground: 0.2 })],
   ])("claims no rise when %s", (_, record) => {
-    expect(describeMaximum(localizer, record).margin).toBeNull();
+    expect(describeMaximum(englishLocalizer, record).margin).toBeNull();
   });
 });
 
@@ -37,5 +35,5 @@ it.each([
   ],
   ["2 min · approximate · not calibrated", createVibrationRecord({ calibrationOffset: 3 })],
 ])("states the method %s", (expected, record) => {
-  expect(describeMethod(localizer, record)).toBe(expected);
+  expect(describeMethod(englishLocalizer, record)).toBe(expected);
 });

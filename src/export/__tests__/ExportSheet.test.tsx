@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import de from "@/i18n/locales/de.json";
 import type { Measurement } from "@/store/measurementSchema";
 import { setPhoneLocale } from "@dev/testing/phoneLocale";
-import { exportCsv, parseCsvRows, pressButton, pressControl, renderWithRecords } from "@dev/testing/recordActions";
+import { exportCsv, parseCsvRows, renderWithRecords } from "@dev/testing/recordActions";
 import {
   createBothRecord,
   createPeriod,
@@ -11,6 +11,7 @@ import {
   createVibrationRecord,
 } from "@dev/testing/recordFixtures";
 import { advanceTime } from "@dev/testing/renderApp";
+import { pressButton, pressControl } from "@dev/testing/userActions";
 
 const OLD_RECORD = createBothRecord({ note: "Drilling", ...createPeriod("2026-11-01T09:00") });
 const RECORDS = [

@@ -1,5 +1,5 @@
-import { createLocalizer } from "@/i18n/createLocalizer";
 import type { Measurement } from "@/store/measurementSchema";
+import { englishLocalizer } from "@dev/samples/englishLocalizer";
 import {
   createBothRecord,
   createPeriod,
@@ -15,7 +15,7 @@ const TODAY = "2027-01-10";
 
 function createHtml(records: readonly Measurement[]): Promise<string> {
   return createDiaryHtml({
-    localizer: createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true }),
+    localizer: englishLocalizer,
     records,
     period: 14,
     today: TODAY,

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import type { DoseDay } from "@/dose/doseDay";
 import { storeDoseDay } from "@dev/samples/seed";
 import type { TestOptions } from "@dev/testing/createTestServices";
 import { advanceTime, renderApp, restartApp } from "@dev/testing/renderApp";
+import { touchChart } from "@dev/testing/userActions";
 
 const TODAY = { nioshDose: 0.62, oshaDose: 0.15, vibA8Sum: 8 * 0.21 ** 2, soundDurationSec: 7200 };
 
@@ -99,9 +100,8 @@ describe("the last 7 days", () => {
   it("show the day under the finger", async () => {
     await renderExposure(TODAY, { prepare });
     const chart = screen.getByRole("img", { name: /^Mon 4 Jan/ });
-    fireEvent(chart, "layout", { nativeEvent: { layout: { width: 280, height: 64 } } });
 
-    fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 10 } });
+    touchChart(chart, { width: 280, locationX: 10 });
 
     expect(screen.getByText("Mon 4 Jan · 120%")).toBeOnTheScreen();
   });

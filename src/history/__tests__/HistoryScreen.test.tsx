@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { storeUnreadableRecord } from "@dev/samples/seed";
-import { listStoredKeys, pressButton, pressControl, renderWithRecords } from "@dev/testing/recordActions";
+import { listStoredKeys, renderWithRecords } from "@dev/testing/recordActions";
 import {
   createBothRecord,
   createPeriod,
@@ -9,6 +9,7 @@ import {
   createVibrationRecord,
 } from "@dev/testing/recordFixtures";
 import { advanceTime } from "@dev/testing/renderApp";
+import { pressButton, pressControl } from "@dev/testing/userActions";
 
 const RECORDS = [
   createVibrationRecord({ note: "Washing machine", ...createPeriod("2027-01-09T23:10") }),

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Measurement } from "@/store/measurementSchema";
-import { enterNote, pressButton, pressConfirmation, pressControl, renderWithRecords } from "@dev/testing/recordActions";
+import { enterNote, renderWithRecords } from "@dev/testing/recordActions";
 import { createBothRecord, createSoundRecord } from "@dev/testing/recordFixtures";
 import { restartApp } from "@dev/testing/renderApp";
+import { pressButton, pressConfirmation, pressControl, touchChart } from "@dev/testing/userActions";
 
 async function openRecord(record: Measurement = createSoundRecord({ note: "Footsteps upstairs" })) {
   const app = await renderWithRecords([record]);
@@ -45,10 +46,9 @@ it("shows every stored value and explains the percentiles", async () => {
 it("shows the value under the finger until it lifts", async () => {
   await openRecord();
   const graph = screen.getByRole("img", { name: /^Graph of/ });
-  fireEvent(graph, "layout", { nativeEvent: { layout: { width: 400, height: 100 } } });
 
   // The third of four points, which are 0.5 s apart.
-  fireEvent(graph, "responderGrant", { nativeEvent: { locationX: 260 } });
+  touchChart(graph, { width: 400, locationX: 260 });
   expect(screen.getByText("74.2 dB(A) · 0:01")).toBeOnTheScreen();
   fireEvent(graph, "responderRelease");
 

@@ -8,6 +8,8 @@ function createTestLocalizer(preferences: Partial<LocalePreferences> = {}) {
   return createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true, ...preferences });
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it.each([
   [["de"], "de"],
   [["pt"], "pt-BR"],
@@ -35,8 +37,6 @@ it.each([
 
   expect(time.replace(" ", "\u00a0")).toBe(expected);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 it.each(["h23", "h24"] as const)("writes the hour after midnight as 00 on an engine that applies %s", (hourCycle) => {
   const { DateTimeFormat } = Intl;

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Profiler, type ReactNode } from "react";
 import { AppProviders } from "@/AppProviders";
@@ -8,7 +8,7 @@ import { createMachineMotion } from "@dev/fakes/motionSignals";
 import { createStreetSound } from "@dev/fakes/soundSignals";
 import { storeSampleRecords } from "@dev/samples/seed";
 import { createTestServices, type TestOptions } from "@dev/testing/createTestServices";
-import { advanceTime, getSoundReadout } from "@dev/testing/renderApp";
+import { advanceTime, createUser, getSoundReadout } from "@dev/testing/renderApp";
 
 /** Renders within one step are batched, so it is shorter than the time between the two sensors' deliveries. */
 const STEP_SEC = 0.05;
@@ -39,7 +39,7 @@ async function launchWithChangingValues(lastMode: Mode) {
   });
   await advanceTime(3);
   return {
-    user: userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) }),
+    user: createUser(),
     async countCommitsPerSec(): Promise<number> {
       await advanceTime(1);
       onCommit.mockClear();

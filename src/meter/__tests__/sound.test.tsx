@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { TAB_ROLE } from "@/shell/TabBar";
-import { FakeAdSlot } from "@dev/fakes/FakeAdSlot";
 import { createTone, DIGITAL_SILENCE } from "@dev/fakes/soundSignals";
 import { advanceTime, getSoundReadout, renderApp } from "@dev/testing/renderApp";
 
@@ -82,13 +81,13 @@ describe("controls", () => {
 
 describe("ad slot", () => {
   it("shows its banner", async () => {
-    await renderApp({ prepare: (services) => (services.adSlot = new FakeAdSlot("banner")) });
+    await renderApp({ prepare: ({ adSlot }) => (adSlot.behavior = "banner") });
 
     expect(screen.getByTestId("ad-banner")).toBeOnTheScreen();
   });
 
   it.each(["empty", "slow", "offline"] as const)("shows and reports nothing when it is %s", async (behavior) => {
-    const { services } = await renderApp({ prepare: (fakes) => (fakes.adSlot = new FakeAdSlot(behavior)) });
+    const { services } = await renderApp({ prepare: ({ adSlot }) => (adSlot.behavior = behavior) });
 
     expect(screen.queryByTestId("ad-banner")).toBeNull();
     expect(services.reportedErrors).toEqual([]);

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import FFT from "fft.js";
 import { TAB_ROLE } from "@/shell/TabBar";
 import { createTone, mixSounds } from "@dev/fakes/soundSignals";
 import { advanceTime, renderApp } from "@dev/testing/renderApp";
+import { touchChart } from "@dev/testing/userActions";
 
 async function openSpectrum(calibrationOffset = 0) {
   const app = await renderApp({
@@ -32,10 +33,9 @@ it("follows the calibration offset", async () => {
 it("shows the value of the band under the finger", async () => {
   await openSpectrum();
   const chart = screen.getByRole("img", { name: "Spectrum from 25 Hz to 10 kHz" });
-  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 270, height: 100 } } });
 
   // 1 kHz is the 17th of 27 bands.
-  fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 165 } });
+  touchChart(chart, { width: 270, locationX: 165 });
 
   expect(screen.getByText("1 kHz · range of voices")).toBeOnTheScreen();
   expect(screen.getByText("50 dB(Z)")).toBeOnTheScreen();

@@ -3,14 +3,14 @@ import type { FakeServices } from "@dev/fakes/createFakeServices";
 import { createRestMotion, createSineMotion } from "@dev/fakes/motionSignals";
 import { createTone, DIGITAL_SILENCE, mixSounds } from "@dev/fakes/soundSignals";
 import { launchStore } from "@dev/testing/launchStore";
-import { BACKGROUND_DB, playTone, startMonitorRun } from "@dev/testing/monitorRun";
+import { BACKGROUND_DB, startMonitorRun } from "@dev/testing/monitorRun";
+import { playTone } from "@dev/testing/playTone";
 import { listStoredKeys } from "@dev/testing/recordActions";
-
-const advanceTimers = (durationSec: number) => jest.advanceTimersByTimeAsync(durationSec * 1000);
+import { runTimers } from "@dev/testing/sessionState";
 
 /** Returns the drafts that the next launch finds if the phone loses power now. */
 async function loadDraftsAfterPowerLoss({ storage }: FakeServices) {
-  await advanceTimers(0);
+  await runTimers(0);
   jest.clearAllTimers();
   const { store } = await launchStore(storage);
   await store.dispatch(loadDrafts());
@@ -21,7 +21,7 @@ describe("the status", () => {
   it("shows the progress of measuring the background", async () => {
     const { run } = await startMonitorRun();
 
-    await advanceTimers(15);
+    await runTimers(15);
 
     expect(run.state.getState().status).toEqual({ kind: "learning", progress: expect.closeTo(0.5, 1) as number });
   });
@@ -29,7 +29,7 @@ describe("the status", () => {
   it("shows the level and a threshold that follows the margin setting after 30 s", async () => {
     const { run } = await startMonitorRun({ settings: { monitorMarginDb: 15 } });
 
-    await advanceTimers(32);
+    await runTimers(32);
 
     expect(run.state.getState().status).toEqual({ kind: "watching", value: 30, threshold: 45 });
   });
@@ -37,7 +37,7 @@ describe("the status", () => {
   it("says that there is no signal when the microphone delivers zeros", async () => {
     const { run } = await startMonitorRun({ prepare: ({ microphone }) => (microphone.signal = DIGITAL_SILENCE) });
 
-    await advanceTimers(7);
+    await runTimers(7);
 
     expect(run.state.getState().status).toEqual({ kind: "noSignal" });
   });
@@ -110,7 +110,7 @@ describe("an incident", () => {
     playTone(services, 60, 1);
 
     expect(stopRun().items).toHaveLength(1);
-    await advanceTimers(0);
+    await runTimers(0);
     expect(listStoredKeys(services, "records")).toEqual([]);
   });
 
@@ -142,7 +142,7 @@ describe("after a power loss", () => {
     const { services } = await startMonitorRun();
     playTone(services, BACKGROUND_DB, 35);
     services.microphone.signal = createTone(60);
-    await advanceTimers(130);
+    await runTimers(130);
 
     const drafts = await loadDraftsAfterPowerLoss(services);
 
@@ -168,7 +168,7 @@ it("keeps an incident in memory and says so when storage is full", async () => {
   playTone(services, 60, 1);
   playTone(services, BACKGROUND_DB, 33);
 
-  await advanceTimers(1);
+  await runTimers(1);
 
   expect(run.state.getState()).toMatchObject({ drafts: [{ soundMax: 60 }], hasUnwrittenDrafts: true });
 });

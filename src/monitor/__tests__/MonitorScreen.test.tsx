@@ -1,14 +1,15 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
-import { Profiler, type ReactNode } from "react";
-import { AppProviders } from "@/AppProviders";
+import { Profiler } from "react";
 import type { FakeServices } from "@dev/fakes/createFakeServices";
 import { createHandheldMotion } from "@dev/fakes/motionSignals";
 import { createTestServices } from "@dev/testing/createTestServices";
-import { BACKGROUND_DB, playTone } from "@dev/testing/monitorRun";
-import { exportCsv, parseCsvRows, pressButton, pressConfirmation, renderWithRecords } from "@dev/testing/recordActions";
-import { advanceTime, restartApp } from "@dev/testing/renderApp";
+import { BACKGROUND_DB } from "@dev/testing/monitorRun";
+import { playTone } from "@dev/testing/playTone";
+import { exportCsv, parseCsvRows, renderWithRecords } from "@dev/testing/recordActions";
+import { advanceTime, createUser, createWrapper, restartApp } from "@dev/testing/renderApp";
+import { pressButton, pressConfirmation } from "@dev/testing/userActions";
 import { MonitorScreen } from "../MonitorScreen";
 
 async function openMonitor(time?: string) {
@@ -130,13 +131,10 @@ it("redraws at most once a second", async () => {
       <MonitorScreen />
     </Profiler>
   );
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <AppProviders services={services}>{children}</AppProviders>
-  );
-  renderRouter({ index: ProfiledMonitor }, { wrapper });
+  renderRouter({ index: ProfiledMonitor }, { wrapper: createWrapper(services) });
   await advanceTime(0);
   await advanceTime(1);
-  await pressButton(userEvent.setup({ advanceTimers: (ms) => jest.advanceTimersByTime(ms) }), "Start monitoring");
+  await pressButton(createUser(), "Start monitoring");
   handleCommit.mockClear();
 
   for (let step = 0; step < 50; step++) await advanceTime(0.1);

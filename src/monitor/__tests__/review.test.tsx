@@ -1,17 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { TAB_ROLE } from "@/shell/TabBar";
 import type { Measurement } from "@/store/measurementSchema";
-import {
-  enterNote,
-  exportCsv,
-  listStoredKeys,
-  parseCsvRows,
-  pressButton,
-  pressConfirmation,
-  pressControl,
-  renderWithRecords,
-} from "@dev/testing/recordActions";
+import { enterNote, exportCsv, listStoredKeys, parseCsvRows, renderWithRecords } from "@dev/testing/recordActions";
 import { createPeriod, createSoundRecord } from "@dev/testing/recordFixtures";
+import { pressButton, pressConfirmation, pressControl } from "@dev/testing/userActions";
 
 const DRAFTS = ["01:10", "02:20", "03:30"].map((time, index) =>
   createSoundRecord({ id: `draft-${index}`, source: "monitor", ...createPeriod(`2027-01-10T${time}`) }),

@@ -1,8 +1,6 @@
-import { createLocalizer } from "@/i18n/createLocalizer";
+import { englishLocalizer } from "@dev/samples/englishLocalizer";
 import { createBothRecord, createSoundRecord, createVibrationRecord } from "@dev/testing/recordFixtures";
 import { describeGraphPeriod, getKeyQuantity, getMainSeries, getRecordTitle } from "../describeRecord";
-
-const localizer = createLocalizer({ language: "en", regionCode: "GB", uses24HourClock: true });
 
 it.each([
   ["62.5", "dB(C)", createSoundRecord({ freqWeighting: "C" })],
@@ -10,7 +8,7 @@ it.each([
   ["0.20", "m/s²", createVibrationRecord()],
   ["62.5", "dB(A)", createBothRecord()],
 ])("gives the key value %s %s", (text, unit, record) => {
-  expect(getKeyQuantity(localizer, record, "average")).toEqual({ text, unit });
+  expect(getKeyQuantity(englishLocalizer, record, "average")).toEqual({ text, unit });
 });
 
 it.each([
@@ -19,7 +17,7 @@ it.each([
   ["Incident", createSoundRecord({ source: "monitor" })],
   ["Reading", createSoundRecord()],
 ])("titles a record %s from its note, else its tags, else its source", (expected, record) => {
-  expect(getRecordTitle(localizer, record)).toBe(expected);
+  expect(getRecordTitle(englishLocalizer, record)).toBe(expected);
 });
 
 it.each([
@@ -29,5 +27,5 @@ it.each([
 ] as const)("labels a graph %s", (expected, source, durationSec, pointCount) => {
   const record = createSoundRecord({ source, durationSec, graph: Array<number>(pointCount).fill(50) });
 
-  expect(describeGraphPeriod(localizer, record, getMainSeries(localizer, record))).toBe(expected);
+  expect(describeGraphPeriod(englishLocalizer, record, getMainSeries(englishLocalizer, record))).toBe(expected);
 });

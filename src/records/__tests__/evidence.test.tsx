@@ -1,15 +1,9 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { TAB_ROLE } from "@/shell/TabBar";
-import { playTone } from "@dev/testing/monitorRun";
-import {
-  exportCsv,
-  parseCsvRows,
-  pressButton,
-  pressControl,
-  renderWithRecords,
-  shareCard,
-} from "@dev/testing/recordActions";
+import { playTone } from "@dev/testing/playTone";
+import { exportCsv, parseCsvRows, renderWithRecords, shareCard } from "@dev/testing/recordActions";
 import { advanceTime, getSoundReadout, restartApp } from "@dev/testing/renderApp";
+import { pressButton, pressControl } from "@dev/testing/userActions";
 
 it("acceptance 12: measuring, saving and exporting work offline, with no error in place of the ad", async () => {
   const app = await renderWithRecords([], { url: "/", prepare: ({ adSlot }) => (adSlot.behavior = "offline") });

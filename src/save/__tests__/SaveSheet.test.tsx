@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { TAB_ROLE } from "@/shell/TabBar";
 import type { FakeServices } from "@dev/fakes/createFakeServices";
-import { playTone } from "@dev/testing/monitorRun";
-import { enterNote, listStoredKeys, pressButton, pressControl, renderWithRecords } from "@dev/testing/recordActions";
+import { playTone } from "@dev/testing/playTone";
+import { enterNote, listStoredKeys, renderWithRecords } from "@dev/testing/recordActions";
 import { advanceTime } from "@dev/testing/renderApp";
+import { pressButton, pressControl } from "@dev/testing/userActions";
 
 async function openSaveSheet() {
   const app = await renderWithRecords([], { url: "/", levelDb: 62 });

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { TAB_ROLE } from "@/shell/TabBar";
 import { createHandheldMotion, createRestMotion, createSineMotion, type MotionSignal } from "@dev/fakes/motionSignals";
 import { advanceTime, renderApp } from "@dev/testing/renderApp";
+import { runTimers } from "@dev/testing/sessionState";
 import { startTestSession } from "@dev/testing/startTestSession";
 import { measureZero, type ZeroState } from "../zeroMeasurement";
 
@@ -120,7 +121,7 @@ describe("measureZero", () => {
   it("fails when the sensor delivers nothing", async () => {
     const { getState } = await startZero(null);
 
-    await jest.advanceTimersByTimeAsync(2000);
+    await runTimers(2);
 
     expect(getState()).toEqual({ kind: "failed", error: "interrupted" });
   });

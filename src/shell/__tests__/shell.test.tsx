@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, Modal } from "react-native";
-import { breakRendering } from "@dev/fakes/createFakeServices";
+import { breakRendering } from "@dev/fakes/breakRendering";
 import { createTone } from "@dev/fakes/soundSignals";
 import { storeDoseDay, storeSampleRecords } from "@dev/samples/seed";
 import { advanceTime, getSoundReadout, renderApp } from "@dev/testing/renderApp";
@@ -67,6 +67,7 @@ describe("the system's back action", () => {
   it("closes a confirmation", async () => {
     const { user } = await renderApp({ url: "/exposure" });
     await user.press(screen.getByRole("button", { name: "Reset today" }));
+    expect(screen.getByText("Reset today’s exposure?")).toBeOnTheScreen();
 
     const modal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible === true);
     act(modal?.props.onRequestClose as () => void);
@@ -78,6 +79,7 @@ describe("the system's back action", () => {
     const addListener = jest.spyOn(BackHandler, "addEventListener");
     const { user } = await renderApp({ url: "/history", prepare: (services) => storeSampleRecords(services, 1) });
     await user.press(screen.getByRole("button", { name: "Export" }));
+    expect(screen.getByRole("button", { name: "Share diary" })).toBeOnTheScreen();
 
     act(
       () =>
