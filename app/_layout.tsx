@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { NavigationThemeProvider } from "@/shell/NavigationThemeProvider";
 
 export { ErrorScreen as ErrorBoundary } from "@/shell/ErrorScreen";
 
@@ -16,16 +17,18 @@ const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false
 
 export default function RootLayout() {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      {/* A swipe back from anywhere would take over the finger on the graph. */}
-      <Stack.Screen name="record/[id]" options={{ fullScreenGestureEnabled: false }} />
-      {SLIDE_UP_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={SLIDE_UP_OPTIONS} />
-      ))}
-      {SHEET_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
-      ))}
-    </Stack>
+    <NavigationThemeProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* A swipe back from anywhere would take over the finger on the graph. */}
+        <Stack.Screen name="record/[id]" options={{ fullScreenGestureEnabled: false }} />
+        {SLIDE_UP_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SLIDE_UP_OPTIONS} />
+        ))}
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+        ))}
+      </Stack>
+    </NavigationThemeProvider>
   );
 }

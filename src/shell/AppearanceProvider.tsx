@@ -1,8 +1,8 @@
-import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
-import { type ReactNode, useMemo } from "react";
-import { useColorScheme } from "react-native";
+import type { ReactNode } from "react";
+import { useColorScheme, View } from "react-native";
 import { LocaleProvider } from "@/i18n/LocaleProvider";
 import { useSetting } from "@/store/hooks";
+import { layout } from "@/ui/layout";
 import { SystemBars } from "@/ui/SystemBars";
 import { ThemeContext, THEMES } from "@/ui/theme";
 
@@ -13,16 +13,13 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme();
   const isDark = (preference === "system" ? systemScheme : preference) === "dark";
   const theme = isDark ? THEMES.dark : THEMES.light;
-  const navigationTheme = useMemo(() => {
-    const base = isDark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: theme.colors.background } };
-  }, [isDark, theme]);
 
   return (
     <LocaleProvider language={language}>
       <ThemeContext value={theme}>
         <SystemBars isOnDark={isDark} />
-        <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
+        {/* Android's screen transitions uncover this view. The window behind it follows only the system's theme. */}
+        <View style={[layout.fill, { backgroundColor: theme.colors.background }]}>{children}</View>
       </ThemeContext>
     </LocaleProvider>
   );

@@ -30,6 +30,7 @@ export function StatisticRow({ statistics, isSmall }: { statistics: readonly Sta
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.xs },
   column: { flex: 1 },
-  unit: { letterSpacing: 0, textTransform: "none" },
+  // A line height here would keep the surrounding FittedText from shrinking.
+  unit: { lineHeight: undefined, letterSpacing: 0, textTransform: "none" },
   smallLabel: { letterSpacing: 0.3 },
 });

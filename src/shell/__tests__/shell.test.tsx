@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, Modal } from "react-native";
+import { COLORS } from "@/ui/tokens";
 import { breakRendering } from "@dev/fakes/breakRendering";
 import { createTone } from "@dev/fakes/soundSignals";
 import { storeDoseDay, storeSampleRecords } from "@dev/samples/seed";
@@ -37,6 +38,12 @@ it.each(["/unknown", "/save", "/card"])("opens the Meter for a link to %s, which
   await renderApp({ url });
 
   expect(getSoundReadout()).toBeOnTheScreen();
+});
+
+it("gives the navigator the dark background in the dark theme", async () => {
+  await renderApp({ settings: { theme: "dark" } });
+
+  expect(screen.UNSAFE_queryAllByProps({ nativeContainerBackgroundColor: COLORS.dark.background })).not.toEqual([]);
 });
 
 describe("a screen reader", () => {
