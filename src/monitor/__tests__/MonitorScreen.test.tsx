@@ -141,3 +141,11 @@ it("redraws at most once a second", async () => {
 
   expect(handleCommit).toHaveBeenCalledTimes(5);
 });
+
+it("shows its progress while it measures the background", async () => {
+  await startMonitoring();
+
+  await advanceTime(15);
+
+  expect(screen.getByRole("progressbar", { name: "Measuring the background" })).toHaveAccessibilityValue({ now: 50 });
+});

@@ -108,3 +108,12 @@ it("keeps drafts out of History and the exports", async () => {
   expect(parseCsvRows(csv)).toMatchObject([{ note: "Saved one" }]);
   expect(app.services.pdfPrinter.documents[0]?.html).not.toMatch(/01:10|02:20|03:30/);
 });
+
+it("selects every incident again on Select all", async () => {
+  const { user } = await openReview();
+  await pressButton(user, "Select none");
+
+  await pressButton(user, "Select all");
+
+  expect(screen.getByRole("button", { name: "Save 3 readings" })).toBeOnTheScreen();
+});
