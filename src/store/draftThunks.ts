@@ -28,7 +28,8 @@ export const loadDrafts = (): AppThunk<Promise<void>> => async (dispatch, getSta
     const allKeys = await services.storage.getAllKeys();
     const { measurements, unreadableCount } = await readMeasurements(services, selectKeys(allKeys, "drafts"));
     // The app can close between the write of a record and the removal of its draft.
-    const isSaved = (draft: Measurement) => allKeys.includes(getRecordKey(draft));
+    const storedKeys = new Set(allKeys);
+    const isSaved = (draft: Measurement) => storedKeys.has(getRecordKey(draft));
     for (const draft of measurements.filter(isSaved)) {
       // A failure must not hide the other drafts; the next launch repeats the removal.
       await services.storage.removeItem(getDraftKey(draft)).catch(services.reportError);
