@@ -2,10 +2,9 @@ import { decode } from "wav-decoder";
 import { SoundAccumulator } from "@/acoustics/SoundAccumulator";
 import { SoundMeter } from "@/acoustics/SoundMeter";
 import { SpectrumAnalyzer } from "@/acoustics/SpectrumAnalyzer";
-import { NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
+import { averageSpectra } from "@/acoustics/thirdOctaveBands";
 import { FREQUENCY_WEIGHTINGS, type FrequencyWeighting, type PcmBuffer, type SoundFrame } from "@/acoustics/types";
 import { DEFAULT_MARGIN_DB, IncidentDetector } from "@/incidents/IncidentDetector";
-import { convertDbToPower, convertPowerToDb } from "@/series/numbers";
 import { MS_PER_SECOND } from "@/time/units";
 
 /** The measuring code works in dB SPL. The file is measured with this baseline, which the report subtracts again. */
@@ -78,10 +77,7 @@ export function analyzeSound(bytes: Buffer) {
     A: levelsDbfs,
     C: reports.C.getResult().levelsDbfs,
     Z: reports.Z.getResult().levelsDbfs,
-    thirdOctaveLeq: NOMINAL_FREQUENCIES_HZ.map((_, bandIndex) => {
-      const power = spectra.reduce((sum, levels) => sum + convertDbToPower(levels[bandIndex] ?? -Infinity), 0);
-      return convertPowerToDb(power / spectra.length);
-    }),
+    thirdOctaveLeq: averageSpectra(spectra),
     incidents,
   };
 }

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { MAX_DISPLAY_DB } from "@/acoustics/soundScale";
 import { SpectrumAnalyzer } from "@/acoustics/SpectrumAnalyzer";
-import { NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
-import { clampValue, convertDbToPower, convertPowerToDb } from "@/series/numbers";
+import { averageSpectra, NOMINAL_FREQUENCIES_HZ } from "@/acoustics/thirdOctaveBands";
+import { clampValue } from "@/series/numbers";
 import { useMeterValue, useSession } from "@/session/hooks";
 import { MS_PER_SECOND } from "@/time/units";
 import { getAxisFraction } from "@/ui/charts/axes";
@@ -19,12 +19,7 @@ const HEADROOM_DB = 3;
 const TOP_RELEASE_DB = 0.5;
 const EMPTY_FRACTIONS: number[] = NOMINAL_FREQUENCIES_HZ.map(() => 0);
 
-function averageSpectra(spectra: readonly number[][]): number[] {
-  return NOMINAL_FREQUENCIES_HZ.map((_, index) => {
-    const power = spectra.reduce((sum, levelsDb) => sum + convertDbToPower(levelsDb[index] ?? 0), 0);
-    return clampValue(convertPowerToDb(power / spectra.length), 0, MAX_DISPLAY_DB);
-  });
-}
+const clampBandLevel = (levelDb: number) => clampValue(levelDb, 0, MAX_DISPLAY_DB);
 
 interface Spectrum {
   /** Each bar's height from 0 to 1. It changes five times a second on the UI thread, without a render. */
@@ -62,7 +57,7 @@ export function useSpectrum(): Spectrum {
           ),
         );
         recentSpectra = [...recentSpectra, spectrum].slice(-SPECTRA_PER_SECOND);
-        if (spectrumCount++ % SPECTRA_PER_SECOND === 0) setLevelsDb(averageSpectra(recentSpectra));
+        if (spectrumCount++ % SPECTRA_PER_SECOND === 0) setLevelsDb(averageSpectra(recentSpectra).map(clampBandLevel));
       },
     });
   }, [fractions, isActive, soundInput]);
