@@ -8,6 +8,7 @@ import { RecordsLoadNotice } from "@/records/RecordsLoadNotice";
 import { SelectableRecordList } from "@/records/SelectableRecordList";
 import { useRecords } from "@/records/useRecords";
 import { useAppSelector } from "@/store/hooks";
+import { omitMeasurements } from "@/store/omitMeasurements";
 import { Button } from "@/ui/Button";
 import { LabelledProgress } from "@/ui/LabelledProgress";
 import { layout } from "@/ui/layout";
@@ -37,10 +38,7 @@ export function ExportSheet() {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const periodRecords = useMemo(() => selectPeriod(records, period, today), [records, period, today]);
-  const diaryRecords = useMemo(() => {
-    const excluded = new Set(excludedIds);
-    return periodRecords.filter(({ id }) => !excluded.has(id));
-  }, [periodRecords, excludedIds]);
+  const diaryRecords = useMemo(() => omitMeasurements(periodRecords, excludedIds), [periodRecords, excludedIds]);
   const includedCount = t("export.includedCount", {
     included: formatNumber(diaryRecords.length),
     total: formatNumber(periodRecords.length),

@@ -55,9 +55,15 @@ export interface ViewCapture {
   capturePng(view: View, size: { widthPx: number; heightPx: number }): Promise<string>;
 }
 
+export interface PageFormat {
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+}
+
 export interface PdfPrinter {
   /** Renders `html` to a temporary PDF file and returns its URI. */
-  printHtml(html: string, page: { widthPt: number; heightPt: number; marginPt: number }): Promise<string>;
+  printHtml(html: string, page: PageFormat): Promise<string>;
 }
 
 export interface Haptics {

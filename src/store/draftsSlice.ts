@@ -1,6 +1,7 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import type { Measurement } from "./measurementSchema";
 import type { MonitorRunSummary } from "./monitorRunSchema";
+import { omitMeasurements } from "./omitMeasurements";
 
 /** Monitor incidents that await the user's review. They never appear among the records. */
 export interface DraftsState {
@@ -25,8 +26,7 @@ const initialState: DraftsState = {
 };
 
 export function getSelectedDrafts({ items, excludedIds }: DraftsState): Measurement[] {
-  const excluded = new Set(excludedIds);
-  return items.filter(({ id }) => !excluded.has(id));
+  return omitMeasurements(items, excludedIds);
 }
 
 export const draftsSlice = createSlice({

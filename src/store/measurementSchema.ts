@@ -11,7 +11,7 @@ export const DETAIL_TAGS = ["music", "dog"] as const;
 export const ROOMS = ["bedroom", "livingRoom", "kitchen", "childRoom", "study", "other"] as const;
 export const EFFECTS = ["wokeUp", "couldNotSleep", "couldNotWork", "couldNotRelax"] as const;
 
-/** One native pass; `z.array(z.number())` allocates per point, which dominates the loading of thousands of records. */
+/** One pass without a copy; `z.array(z.number())` would run a schema for each of the 120 points of every record. */
 const graphSchema = z.custom<number[]>((value) => Array.isArray(value) && value.every(Number.isFinite));
 
 const commonFields = {

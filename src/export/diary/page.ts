@@ -1,8 +1,4 @@
-export interface PageFormat {
-  widthPt: number;
-  heightPt: number;
-  marginPt: number;
-}
+import type { PageFormat } from "@/services/types";
 
 const MARGIN_PT = 36;
 const A4: PageFormat = { widthPt: 595, heightPt: 842, marginPt: MARGIN_PT };

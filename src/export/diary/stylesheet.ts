@@ -1,4 +1,4 @@
-import type { PageFormat } from "./page";
+import type { PageFormat } from "@/services/types";
 
 export const NIGHT_FILL = "#222";
 export const DAY_FILL = "#bbb";
